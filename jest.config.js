@@ -1,0 +1,47 @@
+const APP_ESM_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify',
+  'standard-navigation',
+  'uuid',
+];
+const SERVER_ESM_PACKAGES = ['cookie', 'jose', 'uuid'];
+
+function ignoreAllExcept(packages) {
+  return [`/node_modules/(?!(.*/node_modules/)?(${packages.join('|')})/)`];
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'react-native',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/src/__tests__/**/*.test.tsx'],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      transformIgnorePatterns: ignoreAllExcept(APP_ESM_PACKAGES),
+    },
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: [
+        '<rootDir>/src/__tests__/**/*.test.ts',
+        '<rootDir>/test/**/*.test.ts',
+      ],
+      transform: {
+        '\\.m?[jt]s$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: [
+              ['@babel/preset-env', { targets: { node: 'current' } }],
+              '@babel/preset-typescript',
+            ],
+          },
+        ],
+      },
+      transformIgnorePatterns: ignoreAllExcept(SERVER_ESM_PACKAGES),
+    },
+  ],
+};

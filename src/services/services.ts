@@ -1,0 +1,33 @@
+import { createContext, useContext, type ComponentType } from 'react';
+import type { DatePickerProps } from './datePicker';
+import type { Connectivity, Device, Geolocation } from './device';
+import type { Files } from './files';
+import type { MediaPicker } from './mediaPicker';
+import type { Permissions } from './permissions';
+import type { SignIn } from './signIn';
+import type { KeyValueStorage, TokenStore } from './storage';
+
+/** Everything platform-specific. An entry point passes one implementation to App. */
+export interface Services {
+  apiUrl: string;
+  openStorage(databaseName: string): KeyValueStorage;
+  tokenStore: TokenStore;
+  signIn: SignIn;
+  device: Device;
+  connectivity: Connectivity;
+  geolocation: Geolocation;
+  permissions: Permissions;
+  mediaPicker: MediaPicker;
+  files: Files;
+  DatePicker: ComponentType<DatePickerProps>;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) {
+    throw new Error('useServices requires a ServicesContext provider');
+  }
+  return services;
+}
