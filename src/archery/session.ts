@@ -22,6 +22,9 @@ export const SESSION_ORIGINS = [
 ] as const;
 export type SessionOrigin = (typeof SESSION_ORIGINS)[number];
 
+/** The most ends that a session holds, sighters included. */
+export const MAX_END_COUNT = 300;
+
 /** x grows right and y grows up; 1 is the spot's outer scoring radius. */
 export interface Point {
   x: number;
