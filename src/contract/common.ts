@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export const idSchema = z.uuid();
+/** Lowercased, as PostgreSQL returns it, so that ids compare with `===`. */
+export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
 /** UTC, as `Date.prototype.toISOString` writes it. The year range excludes values that PostgreSQL rejects. */

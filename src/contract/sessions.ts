@@ -64,6 +64,36 @@ export const deleteSession = defineRoute({
   response: writeResultSchema,
 });
 
+const optionalCountSchema = z.int().nullable();
+
+/** A session with the values that the server derives from it. */
+const sessionDetailSchema = sessionSchema.extend({
+  userId: idSchema,
+  /** These four describe the first stage, and are null without one. */
+  faceCode: z.string().nullable(),
+  distanceM: optionalCountSchema,
+  arrowsPerEnd: optionalCountSchema,
+  plannedEnds: optionalCountSchema,
+  total: z.int(),
+  xCount: optionalCountSchema,
+  tenCount: optionalCountSchema,
+  nineCount: optionalCountSchema,
+  arrowCount: z.int(),
+  average: z.number().nullable(),
+  groupCenter: z.object({ x: z.number(), y: z.number() }).nullable(),
+  isRankable: z.boolean(),
+  updatedAt: timestampSchema,
+});
+export type SessionDetail = z.infer<typeof sessionDetailSchema>;
+
+export const getSession = defineRoute({
+  method: 'GET',
+  path: '/sessions/:id',
+  summary: "Get one of the caller's sessions with its totals",
+  params: idParamsSchema,
+  response: sessionDetailSchema,
+});
+
 export const listSessionChanges = defineRoute({
   method: 'GET',
   path: '/sessions',

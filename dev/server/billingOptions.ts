@@ -1,0 +1,5 @@
+import type { BillingOptions } from '../../server/billing/options';
+
+export const createDevBillingOptions: (
+  now: () => Date,
+) => BillingOptions = () => ({});

@@ -1,0 +1,1 @@
+export type ClubsTables = Record<never, never>;

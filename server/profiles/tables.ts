@@ -1,0 +1,1 @@
+export type ProfilesTables = Record<never, never>;
