@@ -38,14 +38,21 @@ function findForfeitedIndexes(end: ScorableEnd, stage: Stage): number[] {
   );
 }
 
-/** What the arrows of `end` count for. Every total is built on this. */
-export function scoreEnd(end: ScorableEnd, stage: Stage): EndScore {
+/** What the arrows of `end` count for, in entry order. Every total is built on this. */
+export function getEffectiveScores(
+  end: ScorableEnd,
+  stage: Stage,
+): EffectiveScore[] {
   const forfeitedIndexes = findForfeitedIndexes(end, stage);
-  const scores = end.arrows.map((arrow, arrowIndex) => {
+  return end.arrows.map((arrow, arrowIndex) => {
     const isForfeited = forfeitedIndexes.includes(arrowIndex);
     const { value, isX } = isForfeited ? MISS : arrow;
     return { value, isX, arrowIndex, isForfeited };
   });
+}
+
+export function scoreEnd(end: ScorableEnd, stage: Stage): EndScore {
+  const scores = getEffectiveScores(end, stage);
   return {
     scores,
     sortedScores: [...scores].sort(compareScores),

@@ -1,4 +1,4 @@
-import { scoreEnd } from './endScore';
+import { getEffectiveScores } from './endScore';
 import type { Face } from './face';
 import { faceByCode } from './faces';
 import type { End, Session, Stage } from './session';
@@ -58,7 +58,7 @@ export function computeEndTotals(
     const stage = getStage({ stages }, end.stageIndex);
     const face = faceByCode(stage.faceCode);
     const secondValue = getSecondValue(face);
-    for (const { value, isX } of scoreEnd(end, stage).scores) {
+    for (const { value, isX } of getEffectiveScores(end, stage)) {
       sums.total += value;
       sums.maxTotal += face.maxValue;
       sums.arrowCount++;
