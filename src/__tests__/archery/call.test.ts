@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { listCallWords, parseCall } from '../archery/call';
-import { faceByCode, FACES } from '../archery/faces';
-import { LANGUAGES } from '../contract/users';
+import { listCallWords, parseCall } from '../../archery/call';
+import { faceByCode, FACES } from '../../archery/faces';
+import { LANGUAGES } from '../../contract/users';
 
 function parseToLabels(text: string, language = 'en', faceCode = 'wa122') {
   const scores = parseCall(text, language, faceByCode(faceCode));
