@@ -90,8 +90,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   let jobWorker: JobWorker | undefined;
 
   async function close(): Promise<void> {
-    await jobWorker?.stop();
-    await app.close();
+    await Promise.all([app.close(), jobWorker?.stop()]);
     await pool.end();
   }
 

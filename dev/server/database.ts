@@ -9,6 +9,7 @@ const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 const DUPLICATE_DATABASE_SQLSTATE = '42P04';
 
 export interface TemporaryDatabase {
+  name: string;
   url: string;
   drop(): Promise<void>;
 }
@@ -38,7 +39,9 @@ function getDatabaseUrl(name: string): string {
   );
 }
 
-async function runMaintenanceStatement(statement: string): Promise<void> {
+export async function runMaintenanceStatement(
+  statement: string,
+): Promise<void> {
   const client = new Client({
     connectionString: getDatabaseUrl(MAINTENANCE_DATABASE_NAME),
     connectionTimeoutMillis: 10_000,
@@ -81,6 +84,7 @@ export async function createDatabase(
 export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const name = `linecutter_test_${randomBytes(8).toString('hex')}`;
   return {
+    name,
     url: await createDatabase(name),
     drop: () =>
       runMaintenanceStatement(

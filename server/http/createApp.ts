@@ -13,6 +13,7 @@ import { parseInput } from './parseInput';
 
 /** Long enough for a video upload on a slow connection. */
 const REQUEST_TIMEOUT_MS = 15 * 60_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
 
 export interface AppOptions {
   log: LogOptions;
@@ -38,6 +39,18 @@ function configureValidation(app: FastifyInstance): void {
       delete headers['content-type'];
     }
   });
+}
+
+/** Node closes only the keep-alive connections that are idle when shutdown begins; later ones would delay it. */
+function closeIdleConnectionsOnShutdown(app: FastifyInstance): void {
+  let timer: NodeJS.Timeout | undefined;
+  app.addHook('preClose', async () => {
+    timer = setInterval(
+      () => app.server.closeIdleConnections(),
+      IDLE_CHECK_INTERVAL_MS,
+    );
+  });
+  app.addHook('onClose', async () => clearInterval(timer));
 }
 
 async function registerOpenApi(app: FastifyInstance): Promise<void> {
@@ -76,6 +89,7 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
     sendError(createNotFoundError('Route'), request, reply),
   );
   configureValidation(app);
+  closeIdleConnectionsOnShutdown(app);
   await registerOpenApi(app);
   return app;
 }

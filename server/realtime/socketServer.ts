@@ -45,6 +45,8 @@ export async function createSocketServer(
     io.engine.close();
   });
   app.addHook('onClose', async () => {
+    // This query queues behind pending broadcasts, which `pool.end` would discard.
+    await pool.query('select 1').catch(logError);
     await io.close();
     await pool.end();
   });

@@ -3,6 +3,7 @@ import {
   ARROW_SOURCES,
   BOW_TYPES,
   DISTANCE_UNITS,
+  MAX_END_COUNT,
   SESSION_ORIGINS,
   type Session,
 } from '../archery/session';
@@ -16,7 +17,7 @@ import {
 
 export const SESSION_LIMITS = {
   maxStages: 60,
-  maxEnds: 300,
+  maxEnds: MAX_END_COUNT,
   maxArrowsPerEnd: 24,
   maxDistance: 400,
   maxShaftMm: 15,
