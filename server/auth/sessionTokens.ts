@@ -1,8 +1,18 @@
 import type { ServerContext } from '../context';
+import { definePreparedQuery } from '../database/preparedQuery';
 import { ApiError, createUnauthorizedError } from '../http/apiError';
 import { getTokenRoom } from '../realtime/rooms';
+import type { UserRow } from '../users/tables';
 import { isProActive, type Caller } from './caller';
 import { generateSecret, hashSecret } from './secrets';
+
+const selectTokenOwner = definePreparedQuery<
+  Pick<UserRow, 'id' | 'proExpiresAt' | 'suspendedAt'>
+>(`
+  select users.id, pro_expires_at, suspended_at
+  from auth_tokens join users on users.id = user_id
+  where token_hash = $1
+`);
 
 export function parseBearerToken(
   header: string | undefined,
@@ -35,12 +45,7 @@ export async function authenticateToken(
     throw createUnauthorizedError();
   }
   const tokenHash = hashSecret(token);
-  const user = await db
-    .selectFrom('authTokens')
-    .innerJoin('users', 'users.id', 'authTokens.userId')
-    .select(['id', 'proExpiresAt', 'suspendedAt'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const [user] = await selectTokenOwner(db, [tokenHash]);
   if (!user) {
     throw createUnauthorizedError();
   }

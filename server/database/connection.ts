@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import { Pool, TypeOverrides, types } from 'pg';
+import { createPreparingPool } from './preparedQuery';
 import type { Database, Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -42,7 +43,7 @@ export function createPool(
 /** Identifiers are camelCase in TypeScript and snake_case in SQL; keys inside JSON values are unchanged. */
 export function createQueryBuilder(pool: Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -4,7 +4,7 @@ import {
   jsonSchemaTransform,
   serializerCompiler,
 } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { INPUT_LIMITS } from '../limits';
 import { createNotFoundError, type ApiError } from './apiError';
 import { sendError, sendParserError } from './errorHandler';
@@ -25,9 +25,10 @@ function configureValidation(app: FastifyInstance): void {
   app.setSerializerCompiler(serializerCompiler);
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart = 'body' }) => {
     const field = httpPart === 'querystring' ? 'query' : httpPart;
+    const compiledSchema = z.compile(schema);
     return input => {
       try {
-        return { value: parseInput(schema, input, field) };
+        return { value: parseInput(compiledSchema, input, field) };
       } catch (error) {
         return { error: error as ApiError };
       }

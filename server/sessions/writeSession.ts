@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Session } from '../../src/archery/session';
 import type { WriteMetadata, WriteResult } from '../../src/contract/sessions';
 import type { ServerContext } from '../context';
-import type { DatabaseTransaction } from '../database/tables';
+import type { Database } from '../database/tables';
 import { getRemoteSession } from './changes';
 import { createSessionConflictError, createSessionOwnerError } from './errors';
 import {
@@ -11,10 +11,9 @@ import {
   type SessionResultChange,
 } from './sessionResult';
 import {
-  allocateChangeNumber,
   findStoredSession,
-  saveSession,
-  saveTombstone,
+  saveSessionVersion,
+  type StoredSession,
 } from './sessionRows';
 import { decideWrite } from './writeDecision';
 
@@ -25,72 +24,90 @@ export interface SessionWrite extends WriteMetadata {
   session: Session | null;
 }
 
-async function runResultHooks(
-  transaction: DatabaseTransaction,
-  change: SessionResultChange,
+/** Runs `save`; if it changes the result, in one transaction with the modules' hooks. */
+function saveWithResultHooks(
   context: ServerContext,
-): Promise<void> {
+  change: SessionResultChange,
+  save: (db: Database) => Promise<boolean>,
+): Promise<boolean> {
   if (isDeepStrictEqual(change.previous, change.current)) {
-    return;
+    return save(context.db);
   }
-  for (const serverModule of context.modules) {
-    await serverModule.onSessionResultChange?.(transaction, change, context);
-  }
+  return context.db.transaction().execute(async transaction => {
+    if (!(await save(transaction))) {
+      return false;
+    }
+    for (const serverModule of context.modules) {
+      await serverModule.onSessionResultChange?.(transaction, change, context);
+    }
+    return true;
+  });
 }
 
-/** Stores or deletes a validated session and runs the modules' result hooks, in one transaction. */
-export function writeSession(
+/** Resolves to null if `stored` turns out not to be the stored version. */
+async function attemptWrite(
   context: ServerContext,
   { userId, sessionId, session, ...metadata }: SessionWrite,
-): Promise<WriteResult> {
-  const columns = session && deriveSessionColumns(session);
-  return context.db.transaction().execute(async transaction => {
-    const changeNumber = await allocateChangeNumber(transaction, userId);
-    const stored = await findStoredSession(transaction, sessionId);
-    if (stored && stored.userId !== userId) {
-      throw createSessionOwnerError();
-    }
-
-    const decision = decideWrite(
-      stored,
-      { ...metadata, isDeletion: !session },
-      context.now(),
+  stored: StoredSession | undefined,
+): Promise<WriteResult | null> {
+  if (stored && stored.userId !== userId) {
+    throw createSessionOwnerError();
+  }
+  const decision = decideWrite(
+    stored,
+    { ...metadata, isDeletion: !session },
+    context.now(),
+  );
+  if (decision.outcome === 'conflict') {
+    throw createSessionConflictError(
+      await getRemoteSession(context.db, sessionId),
     );
-    if (decision.outcome === 'conflict') {
-      throw createSessionConflictError(
-        await getRemoteSession(transaction, sessionId),
-      );
-    }
-    if (decision.outcome === 'repeat') {
-      return {
-        updatedAt: decision.updatedAt,
-        newerVersion: decision.isSuperseded
-          ? await getRemoteSession(transaction, sessionId)
-          : null,
-      };
-    }
-
-    const { updatedAt, deviceWrites } = decision;
-    const version = {
-      id: sessionId,
-      userId,
-      changeNumber,
-      updatedAt,
-      deviceName: metadata.device.name,
-      deviceWrites,
+  }
+  if (decision.outcome === 'repeat') {
+    return {
+      updatedAt: decision.updatedAt,
+      newerVersion: decision.isSuperseded
+        ? await getRemoteSession(context.db, sessionId)
+        : null,
     };
-    if (session && columns) {
-      await saveSession(transaction, version, session, columns);
-    } else {
-      await saveTombstone(transaction, version);
-    }
-    const previous = getSessionResult(stored?.columns ?? null);
-    const current = getSessionResult(columns);
-    await runResultHooks(
-      transaction,
-      { userId, sessionId, previous, current },
-      context,
-    );
-    return { updatedAt, newerVersion: null };
-  });
+  }
+
+  const content = session && {
+    session,
+    columns: deriveSessionColumns(session),
+  };
+  const previous = getSessionResult(stored?.columns ?? null);
+  const current = getSessionResult(content?.columns ?? null);
+  const isSaved = await saveWithResultHooks(
+    context,
+    { userId, sessionId, previous, current },
+    db =>
+      saveSessionVersion(db, {
+        id: sessionId,
+        userId,
+        expectedChangeNumber: stored?.changeNumber ?? null,
+        updatedAt: decision.updatedAt,
+        deviceName: metadata.device.name,
+        deviceWrites: decision.deviceWrites,
+        content,
+      }),
+  );
+  return isSaved ? { updatedAt: decision.updatedAt, newerVersion: null } : null;
+}
+
+/** Stores or deletes a validated session. A write that loses a race is decided again. */
+export async function writeSession(
+  context: ServerContext,
+  write: SessionWrite,
+): Promise<WriteResult> {
+  // A session that has never synced usually has no row, so its first attempt skips the read.
+  let result =
+    write.baseUpdatedAt === null
+      ? await attemptWrite(context, write, undefined)
+      : null;
+  while (!result) {
+    const stored = await findStoredSession(context.db, write.sessionId);
+    result = await attemptWrite(context, write, stored);
+  }
+  return result;
 }
