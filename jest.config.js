@@ -3,10 +3,13 @@ const APP_ESM_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify',
+  'd3-[^/]*',
+  'internmap',
+  'react-error-boundary',
   'standard-navigation',
   'uuid',
 ];
-const SERVER_ESM_PACKAGES = ['cookie', 'jose', 'uuid'];
+const SERVER_ESM_PACKAGES = ['cookie', 'd3-[^/]*', 'internmap', 'jose', 'uuid'];
 
 function ignoreAllExcept(packages) {
   return [`/node_modules/(?!(.*/node_modules/)?(${packages.join('|')})/)`];

@@ -1,6 +1,7 @@
 import { createContext, useContext, type ComponentType } from 'react';
 import type { DatePickerProps } from './datePicker';
 import type { Connectivity, Device, Geolocation } from './device';
+import type { Dialogs } from './dialogs';
 import type { Files } from './files';
 import type { MediaPicker } from './mediaPicker';
 import type { Permissions } from './permissions';
@@ -19,6 +20,7 @@ export interface Services {
   permissions: Permissions;
   mediaPicker: MediaPicker;
   files: Files;
+  dialogs: Dialogs;
   DatePicker: ComponentType<DatePickerProps>;
 }
 

@@ -1,0 +1,27 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { Services } from '../../src/services/services';
+import { standInSignIn } from '../signIn';
+import { DatePicker } from './DatePicker';
+import { connectivity, device, geolocation, tokenStore } from './device';
+import { dialogs } from './dialogs';
+import { files } from './files';
+import { mediaPicker } from './mediaPicker';
+import { permissions } from './permissions';
+
+/** Defined by dev/start.ts, or by a browser test. */
+declare const LINECUTTER_API_URL: string;
+
+export const browserServices: Services = {
+  apiUrl: LINECUTTER_API_URL,
+  openStorage: createAsyncStorage,
+  tokenStore,
+  signIn: standInSignIn,
+  device,
+  connectivity,
+  geolocation,
+  permissions,
+  mediaPicker,
+  files,
+  dialogs,
+  DatePicker,
+};

@@ -1,0 +1,21 @@
+import type { DevServer } from '../server/startDevServer';
+import { createDemoAccounts } from './demoAccounts';
+import { seedSessions } from './sessions';
+
+const SEED_STEPS = [seedSessions];
+
+/** Fills an empty database through the server's own routes; leaves any other unchanged. */
+export async function seedDemoData(server: DevServer): Promise<void> {
+  const existingUser = await server.db
+    .selectFrom('users')
+    .select('id')
+    .limit(1)
+    .executeTakeFirst();
+  if (existingUser) {
+    return;
+  }
+  const demo = await createDemoAccounts(server);
+  for (const seedSubject of SEED_STEPS) {
+    await seedSubject(demo);
+  }
+}

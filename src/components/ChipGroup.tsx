@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip } from './Chip';
+import { Field } from './Field';
+
+interface Props<Value> {
+  label: string;
+  /** The label is always read by screen readers. */
+  isLabelHidden?: boolean;
+  options: readonly Value[];
+  value: Value | undefined;
+  getOptionLabel(option: Value): string;
+  onChange(value: Value): void;
+  /** `equal`: one row of equal widths. `grid`: two columns. `scroll`: one scrolling row. */
+  layout?: 'wrap' | 'equal' | 'grid' | 'scroll';
+  disabled?: boolean;
+}
+
+/** A single choice among a few options. */
+export function ChipGroup<Value extends string | number | boolean | null>({
+  label,
+  isLabelHidden,
+  options,
+  value,
+  getOptionLabel,
+  onChange,
+  layout = 'wrap',
+  disabled,
+}: Props<Value>): ReactElement {
+  const chips = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[
+        styles.row,
+        (layout === 'wrap' || layout === 'grid') && styles.wrapping,
+      ]}
+    >
+      {options.map(option => (
+        <Chip
+          key={String(option)}
+          role="radio"
+          label={getOptionLabel(option)}
+          isSelected={option === value}
+          onPress={() => onChange(option)}
+          disabled={disabled}
+          style={[
+            layout === 'equal' && styles.equalChip,
+            layout === 'grid' && styles.gridChip,
+          ]}
+        />
+      ))}
+    </View>
+  );
+  const group =
+    layout === 'scroll' ? (
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+      >
+        {chips}
+      </ScrollView>
+    ) : (
+      chips
+    );
+  return isLabelHidden ? group : <Field label={label}>{group}</Field>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 8 },
+  wrapping: { flexWrap: 'wrap' },
+  equalChip: { flex: 1, paddingHorizontal: 4 },
+  gridChip: { flexGrow: 1, flexBasis: '40%' },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+});

@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { createThemedStyles, RADII } from '../theme';
+import { AppText } from './AppText';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The label above a form control, and its hint or error below. */
+export function Field({
+  label,
+  hint,
+  error,
+  style,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
+  const styles = useFieldStyles();
+  const note = error ?? hint;
+  return (
+    <View style={[styles.field, style]}>
+      <AppText variant="caption" tone="muted">
+        {label}
+      </AppText>
+      {children}
+      {note !== undefined && (
+        <AppText
+          variant="caption"
+          tone={error ? 'error' : 'muted'}
+          role={error ? 'alert' : undefined}
+        >
+          {note}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+export const useFieldStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    field: { gap: 6 },
+    control: {
+      minHeight: 48,
+      paddingHorizontal: 12,
+      borderRadius: RADII.control,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    controlRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+    inputText: { fontSize: 16, color: colors.text },
+    invalid: { borderColor: colors.error },
+  }),
+);

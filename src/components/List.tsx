@@ -1,0 +1,45 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SCREEN_PADDING } from '../theme';
+import { ListSeparator } from './ListRow';
+
+export interface ListProps<Item> extends Omit<
+  FlashListProps<Item>,
+  'ListHeaderComponent' | 'ListEmptyComponent'
+> {
+  /** Scrolls with the items. */
+  header?: ReactNode;
+  emptyState?: ReactElement;
+}
+
+/** A virtualized list that fills a Screen with `isScrollable={false}`. */
+export function List<Item>({
+  header,
+  emptyState,
+  ...listProps
+}: ListProps<Item>): ReactElement {
+  return (
+    <View style={styles.container}>
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ItemSeparatorComponent={ListSeparator}
+        ListHeaderComponent={
+          header ? <View style={styles.header}>{header}</View> : undefined
+        }
+        ListEmptyComponent={emptyState}
+        {...listProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Extends under the Screen's padding, so that the scroll indicator is at the display's edge.
+  container: { flex: 1, marginHorizontal: -SCREEN_PADDING },
+  content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SCREEN_PADDING },
+  header: { gap: 10, paddingBottom: 10 },
+});

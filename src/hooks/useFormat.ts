@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { createFormatters, type Formatters } from '../i18n/formatters';
+import { selectLocale } from '../i18n/languages';
+import { useServices } from '../services/services';
+
+const formattersByLanguage: Record<string, Formatters> = {};
+
+export function useFormat(): Formatters {
+  const { i18n } = useTranslation();
+  const { device } = useServices();
+  const { language } = i18n;
+  return (formattersByLanguage[language] ??= createFormatters(
+    selectLocale(language, device.getLanguageTags()),
+    i18n.getFixedT(language),
+  ));
+}

@@ -1,0 +1,15 @@
+function normalizeText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replaceAll('ı', 'i');
+}
+
+/** True if `text` contains every word of `searchText`, ignoring case, accents and spaces. */
+export function matchesSearch(text: string, searchText: string): boolean {
+  const searchableText = normalizeText(text).replace(/\s/g, '');
+  return normalizeText(searchText)
+    .split(/\s+/)
+    .every(word => searchableText.includes(word));
+}

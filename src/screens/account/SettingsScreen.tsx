@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { LogOut, RefreshCw, UserPen } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipGroup } from '../../components/ChipGroup';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { SectionTitle } from '../../components/SectionTitle';
+import { useUser } from '../../hooks/useAccount';
+import { usePreference } from '../../hooks/useAppStores';
+import { useSignOut } from '../../hooks/useSignOut';
+import { useSyncCounts } from '../../hooks/useSyncCounts';
+import { APPEARANCES } from '../../stores/preferencesStore';
+import { LanguageField } from './LanguageField';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user } = useUser();
+  const [appearance, setAppearance] = usePreference('appearance');
+  const { unsyncedCount } = useSyncCounts();
+  const requestSignOut = useSignOut();
+
+  return (
+    <Screen title={t('account.settings')}>
+      <ListRow
+        icon={UserPen}
+        title={t('account.editProfile')}
+        subtitle={user.displayName}
+        onPress={() => navigation.navigate('EditProfile')}
+      />
+      <ChipGroup
+        label={t('account.appearance')}
+        layout="equal"
+        options={APPEARANCES}
+        getOptionLabel={option => t(`account.appearances.${option}`)}
+        value={appearance}
+        onChange={setAppearance}
+      />
+      <LanguageField />
+      <SectionTitle title={t('account.dataSection')} />
+      <ListRow
+        icon={RefreshCw}
+        title={t('sync.title')}
+        subtitle={
+          unsyncedCount > 0
+            ? t('sync.waiting', { count: unsyncedCount })
+            : t('sync.upToDate')
+        }
+        onPress={() => navigation.navigate('Sync')}
+      />
+      <SectionTitle title={t('account.accountSection')} />
+      <ListRow
+        icon={LogOut}
+        title={t('account.signOut')}
+        trailing={null}
+        onPress={requestSignOut}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SessionSummary } from '../../archery/sessionSummary';
+import { SessionRow } from '../../components/scoring/SessionRow';
+import { useOpenSession } from '../../hooks/useOpenSession';
+import { joinDetails } from '../../i18n/archeryLabels';
+import { SyncIndicator } from './SyncIndicator';
+
+export function OwnSessionRow({
+  summary,
+}: {
+  summary: SessionSummary;
+}): ReactElement {
+  const { t } = useTranslation();
+  const openSession = useOpenSession();
+  return (
+    <SessionRow
+      summary={summary}
+      note={joinDetails(
+        summary.guestName,
+        summary.finishedAt === null && t('train.inProgress'),
+      )}
+      indicators={<SyncIndicator sessionId={summary.id} />}
+      onPress={() => openSession(summary)}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { Trash2 } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Session } from '../../archery/session';
+import { ActionMenu } from '../../components/ActionMenu';
+import { useDeleteSession } from '../../hooks/useDeleteSession';
+import { getSessionTitle } from '../../i18n/archeryLabels';
+
+/** The header actions of a finished session. */
+export function SessionMenu({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation();
+  const requestDeletion = useDeleteSession(session.id);
+  return (
+    <ActionMenu
+      title={getSessionTitle(t, session)}
+      actions={[
+        {
+          icon: Trash2,
+          label: t('train.session.delete'),
+          isDestructive: true,
+          onPress: requestDeletion,
+        },
+      ]}
+    />
+  );
+}

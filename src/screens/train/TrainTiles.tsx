@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { Plus, Tally5, Timer } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TrainTile } from './TrainTile';
+
+export function TrainTiles(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.tiles}>
+      <TrainTile
+        icon={Plus}
+        title={t('train.newSession')}
+        onPress={() => navigation.navigate('NewSession')}
+      />
+      <TrainTile
+        icon={Timer}
+        title={t('train.timer')}
+        onPress={() => navigation.navigate('Timer')}
+      />
+      <TrainTile
+        icon={Tally5}
+        title={t('train.counter')}
+        onPress={() => navigation.navigate('Counter')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', gap: 8 },
+});

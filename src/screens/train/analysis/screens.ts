@@ -1,0 +1,3 @@
+import { SessionDetailScreen } from './SessionDetailScreen';
+
+export const analysisScreens = { SessionDetail: SessionDetailScreen };

@@ -1,0 +1,37 @@
+import { Undo2 } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Row';
+import type { EntryProps } from './ArrowInput';
+
+export function EntryActions({ openEnd, entry }: EntryProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <IconButton
+        variant="filled"
+        icon={Undo2}
+        label={t('train.scoring.undo')}
+        disabled={openEnd.end.arrows.length === 0}
+        onPress={entry.undoLastArrow}
+      />
+      <Button
+        label={t(
+          openEnd.end.isSighter
+            ? 'train.scoring.confirmSighters'
+            : 'train.scoring.confirmEnd',
+        )}
+        disabled={!openEnd.canConfirm}
+        onPress={entry.confirmOpenEnd}
+        style={styles.confirm}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  confirm: { flex: 1 },
+});

@@ -1,0 +1,100 @@
+import type { StoreApi } from 'zustand/vanilla';
+import { createApiClient } from '../api/apiClient';
+import type { User } from '../contract/users';
+import type { Services } from '../services/services';
+import type { LocalDatabase } from '../sync/localDatabase';
+import { Outbox } from '../sync/outbox';
+import { SessionRepository } from '../sync/sessionRepository';
+import { syncSessions } from '../sync/sessionSync';
+import { SyncScheduler } from '../sync/syncLoop';
+import type { AccountCore } from './accountCore';
+import { readActiveSessionId } from './activeSession';
+import { createQueryClient } from './queryClient';
+import { createUserStore, type UserState } from './userStore';
+
+const SESSION_POLL_INTERVAL_MS = 20_000;
+/** Arrows entered within this time of each other share one push. */
+const SESSION_PUSH_DEBOUNCE_MS = 3_000;
+
+/** Everything that belongs to the signed-in user on this device. */
+export interface Account extends AccountCore {
+  userId: string;
+  token: string;
+  userStore: StoreApi<UserState>;
+  sessions: SessionRepository;
+  /** The session that was on the Scoring screen when the process last ended. */
+  interruptedSessionId: string | null;
+}
+
+interface AccountOptions {
+  services: Services;
+  database: LocalDatabase;
+  token: string;
+  user: User;
+  onTokenRefused(): void;
+}
+
+export function getStorageNames(userId: string): {
+  data: string;
+  cache: string;
+} {
+  return { data: `account-${userId}`, cache: `cache-${userId}` };
+}
+
+function startOutboxSync({
+  api,
+  outbox,
+  scheduler,
+  queryClient,
+}: AccountCore): void {
+  const loop = scheduler.addLoop(() => outbox.sendPendingWrites(api));
+  outbox.store.subscribe(() => loop.scheduleRun(0));
+  outbox.addAcknowledgmentListener(() => queryClient.invalidateQueries());
+}
+
+function startSessionSync(
+  { api, database, scheduler }: AccountCore,
+  services: Services,
+): SessionRepository {
+  const loop = scheduler.addLoop(
+    async () => syncSessions(sessions, api, await services.device.getName()),
+    SESSION_POLL_INTERVAL_MS,
+  );
+  const sessions: SessionRepository = new SessionRepository(
+    database,
+    session => {
+      const isInProgress = session?.finishedAt === null;
+      loop.scheduleRun(isInProgress ? SESSION_PUSH_DEBOUNCE_MS : 0);
+    },
+  );
+  return sessions;
+}
+
+/** Nothing syncs until the caller enables `scheduler`. */
+export async function openAccount({
+  services,
+  database,
+  token,
+  user,
+  onTokenRefused,
+}: AccountOptions): Promise<Account> {
+  const core: AccountCore = {
+    api: createApiClient({ baseUrl: services.apiUrl, token, onTokenRefused }),
+    database,
+    outbox: await Outbox.open(database),
+    scheduler: new SyncScheduler(),
+    queryClient: createQueryClient(
+      services.openStorage(getStorageNames(user.id).cache),
+    ),
+  };
+  startOutboxSync(core);
+
+  return {
+    ...core,
+    userId: user.id,
+    token,
+    userStore: createUserStore(core, user),
+    sessions: startSessionSync(core, services),
+    interruptedSessionId: await readActiveSessionId(database),
+  };
+}

@@ -1,0 +1,122 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createApiClient } from '../api/apiClient';
+import {
+  createNonce,
+  revokeToken,
+  signInWithApple,
+  signInWithGoogle,
+} from '../contract/auth';
+import type { User } from '../contract/users';
+import type { Services } from '../services/services';
+import type { Credential } from '../services/signIn';
+import { LocalDatabase } from '../sync/localDatabase';
+import { getStorageNames, openAccount, type Account } from './account';
+import { readStoredUser } from './userStore';
+
+export interface AuthState {
+  account: Account | null;
+  /** True when the last account was closed because the server refused its token. */
+  wasTokenRefused: boolean;
+  restoreAccount(): Promise<void>;
+  fetchNonce(): Promise<string>;
+  signIn(credential: Credential): Promise<User>;
+  /** Keeps the account's storage, so unsynced work uploads after the next sign-in. */
+  signOut(): Promise<void>;
+  /** Signs out and clears the account's storage. For use after the server has deleted the account. */
+  eraseLocalAccount(): Promise<void>;
+}
+
+export function createAuthStore(services: Services): StoreApi<AuthState> {
+  const publicApi = createApiClient({ baseUrl: services.apiUrl });
+
+  function openDatabase(userId: string): Promise<LocalDatabase> {
+    return LocalDatabase.open(
+      services.openStorage(getStorageNames(userId).data),
+    );
+  }
+
+  return createStore<AuthState>((setState, getState) => {
+    async function activateAccount(
+      database: LocalDatabase,
+      token: string,
+      user: User,
+    ): Promise<void> {
+      function onTokenRefused(): void {
+        // A late response must not close the account that signed in afterwards.
+        if (getState().account?.token === token) {
+          void closeAccount(true);
+        }
+      }
+      const account = await openAccount({
+        services,
+        database,
+        token,
+        user,
+        onTokenRefused,
+      });
+      setState({ account, wasTokenRefused: false });
+    }
+
+    async function closeAccount(wasTokenRefused: boolean): Promise<void> {
+      const { account } = getState();
+      account?.scheduler.setEnabled(false);
+      setState({ account: null, wasTokenRefused });
+      await services.tokenStore.clearToken();
+      account?.queryClient.clear();
+      await account?.database.close();
+    }
+
+    return {
+      account: null,
+      wasTokenRefused: false,
+
+      async restoreAccount() {
+        const [userId, token] =
+          (await services.tokenStore.loadToken())?.split(' ') ?? [];
+        if (!userId || !token) {
+          return;
+        }
+        const database = await openDatabase(userId);
+        // The iOS keychain outlives a reinstall; the stored user does not.
+        const user = await readStoredUser(database);
+        if (user) {
+          await activateAccount(database, token, user);
+        }
+      },
+
+      fetchNonce: async () => (await publicApi.call(createNonce, {})).nonce,
+
+      async signIn(credential) {
+        const { token, user } =
+          credential.provider === 'apple'
+            ? await publicApi.call(signInWithApple, { body: credential })
+            : await publicApi.call(signInWithGoogle, { body: credential });
+        // One keychain item holds both, so a token is never paired with another user's storage.
+        await services.tokenStore.saveToken(`${user.id} ${token}`);
+        await activateAccount(await openDatabase(user.id), token, user);
+        return user;
+      },
+
+      async signOut() {
+        // Revocation fails offline; the token is discarded either way.
+        getState()
+          .account?.api.call(revokeToken, {})
+          .catch(() => undefined);
+        await closeAccount(false);
+        await services.signIn.signOut();
+      },
+
+      async eraseLocalAccount() {
+        const { account } = getState();
+        await closeAccount(false);
+        if (account) {
+          const storageNames = Object.values(getStorageNames(account.userId));
+          await Promise.all(
+            storageNames.map(name => services.openStorage(name).clear()),
+          );
+        }
+        await services.signIn.signOut();
+      },
+    };
+  });
+}

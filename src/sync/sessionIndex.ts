@@ -1,0 +1,92 @@
+import type { Session } from '../archery/session';
+import {
+  summarizeSession,
+  type SessionSummary,
+} from '../archery/sessionSummary';
+import type { Collection, LocalDatabase } from './localDatabase';
+
+export interface SessionIndexEntry {
+  id: string;
+  shotDate: string;
+  startedAt: string;
+}
+
+function buildSummaryKey({
+  shotDate,
+  startedAt,
+  id,
+}: SessionIndexEntry): string {
+  return `${shotDate}_${startedAt}_${id}`;
+}
+
+function parseSummaryKey(key: string): SessionIndexEntry {
+  const [shotDate = '', startedAt = '', id = ''] = key.split('_');
+  return { id, shotDate, startedAt };
+}
+
+/** Session summaries under keys that hold their dates, so that a page or date range reads only its own records. */
+export class SessionIndex {
+  private readonly summaries: Collection<SessionSummary>;
+  private readonly sessions: Collection<Session>;
+  private readonly entriesById: Map<string, SessionIndexEntry>;
+  private sortedEntries: SessionIndexEntry[] | null = null;
+
+  constructor(database: LocalDatabase, sessions: Collection<Session>) {
+    this.summaries = database.getCollection('summary');
+    this.sessions = sessions;
+    this.entriesById = new Map(
+      this.listEntries().map(entry => [entry.id, entry]),
+    );
+  }
+
+  /** Newest first. */
+  listEntries(): readonly SessionIndexEntry[] {
+    this.sortedEntries ??= this.summaries
+      .listIds()
+      .sort()
+      .reverse()
+      .map(parseSummaryKey);
+    return this.sortedEntries;
+  }
+
+  async readSummaries(
+    entries: readonly SessionIndexEntry[],
+  ): Promise<SessionSummary[]> {
+    const stored = await this.summaries.readMany(entries.map(buildSummaryKey));
+    const summaries = await Promise.all(
+      entries.map(
+        (entry, index) => stored[index] ?? this.recomputeSummary(entry),
+      ),
+    );
+    return summaries.filter(summary => summary !== null);
+  }
+
+  /** A null `session` removes the entry. */
+  updateEntry(id: string, session: Session | null): void {
+    const previousEntry = this.entriesById.get(id);
+    const previousKey = previousEntry ? buildSummaryKey(previousEntry) : null;
+    const key = session ? buildSummaryKey(session) : null;
+    if (key !== previousKey) {
+      this.sortedEntries = null;
+      this.entriesById.delete(id);
+      if (previousKey) {
+        this.summaries.remove(previousKey);
+      }
+    }
+    if (session && key) {
+      this.entriesById.set(id, parseSummaryKey(key));
+      this.summaries.set(key, summarizeSession(session));
+    }
+  }
+
+  /** Replaces a corrupt summary. */
+  private async recomputeSummary(
+    entry: SessionIndexEntry,
+  ): Promise<SessionSummary | null> {
+    if (!this.summaries.isCorrupt(buildSummaryKey(entry))) {
+      return null;
+    }
+    const session = await this.sessions.read(entry.id);
+    return session && summarizeSession(session);
+  }
+}

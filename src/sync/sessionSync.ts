@@ -1,0 +1,167 @@
+import { v4 as createUuid } from 'uuid';
+import type { ApiClient } from '../api/apiClient';
+import { isPermanentError, type ApiError } from '../api/apiError';
+import {
+  conflictResponseSchema,
+  deleteSession,
+  listSessionChanges,
+  MAX_UNACKNOWLEDGED_WRITES,
+  putSession,
+  type WriteMetadata,
+  type WriteResult,
+} from '../contract/sessions';
+import { PULL_CURSOR_ID } from './sessionRecords';
+import type { SessionRepository } from './sessionRepository';
+
+const DEVICE_RECORD_ID = 'deviceId';
+
+type DeviceIdentity = WriteMetadata['device'];
+
+async function loadDeviceId({ records }: SessionRepository): Promise<string> {
+  const storedId = await records.syncMetadata.read(DEVICE_RECORD_ID);
+  if (storedId) {
+    return storedId;
+  }
+  const id = createUuid();
+  records.syncMetadata.set(DEVICE_RECORD_ID, id);
+  return id;
+}
+
+/** Stores the write id before sending, so that an edit after a lost response can name it. */
+async function prepareWrite(
+  { records }: SessionRepository,
+  id: string,
+  writeId: string,
+  device: DeviceIdentity,
+): Promise<WriteMetadata> {
+  const base = await records.bases.read(id);
+  const baseUpdatedAt = base?.updatedAt ?? null;
+  const unacknowledgedWriteIds = (base?.unacknowledgedWriteIds ?? [])
+    .filter(earlierId => earlierId !== writeId)
+    .slice(-MAX_UNACKNOWLEDGED_WRITES);
+  records.bases.set(id, {
+    updatedAt: baseUpdatedAt,
+    unacknowledgedWriteIds: [...unacknowledgedWriteIds, writeId],
+  });
+  return { writeId, baseUpdatedAt, unacknowledgedWriteIds, device };
+}
+
+async function recordAcknowledgment(
+  repository: SessionRepository,
+  id: string,
+  writeId: string,
+  { updatedAt, newerVersion }: WriteResult,
+): Promise<void> {
+  const { bases, pendingWrites } = repository.records;
+  const latestWrite = await pendingWrites.read(id);
+  bases.set(id, { updatedAt, unacknowledgedWriteIds: [] });
+  if (latestWrite?.writeId !== writeId) {
+    // The session was edited during the request and stays pending.
+    return;
+  }
+  pendingWrites.remove(id);
+  if (newerVersion) {
+    repository.applyRemoteVersion(newerVersion);
+  }
+}
+
+function recordRefusal(
+  { records }: SessionRepository,
+  id: string,
+  error: ApiError,
+): void {
+  const conflict = conflictResponseSchema.safeParse(error.responseBody);
+  if (conflict.success) {
+    records.conflicts.set(id, conflict.data.current);
+  } else {
+    records.rejections.set(id, error.detail);
+  }
+}
+
+async function pushSession(
+  repository: SessionRepository,
+  api: ApiClient,
+  id: string,
+  device: DeviceIdentity,
+): Promise<void> {
+  const { records } = repository;
+  if (
+    (await records.conflicts.read(id)) ||
+    (await records.rejections.read(id))
+  ) {
+    return;
+  }
+  // The write id is read before the session: an edit between the reads then stays pending.
+  const write = await records.pendingWrites.read(id);
+  const session = await repository.readSession(id);
+  if (!records.pendingWrites.has(id)) {
+    return;
+  }
+  if (!write) {
+    // Replaces a corrupt outbox entry.
+    repository.enqueuePush(id);
+    return pushSession(repository, api, id, device);
+  }
+
+  const metadata = await prepareWrite(repository, id, write.writeId, device);
+  repository.store.setState({ pushingId: id });
+  try {
+    const result = session
+      ? await api.call(putSession, {
+          params: { id },
+          body: { ...metadata, session },
+        })
+      : await api.call(deleteSession, { params: { id }, body: metadata });
+    await recordAcknowledgment(repository, id, write.writeId, result);
+  } catch (error) {
+    if (!isPermanentError(error)) {
+      throw error;
+    }
+    recordRefusal(repository, id, error);
+  } finally {
+    repository.store.setState({ pushingId: null });
+    repository.notifyChange();
+  }
+}
+
+async function pullSessions(
+  repository: SessionRepository,
+  api: ApiClient,
+): Promise<void> {
+  const { conflicts, pendingWrites, syncMetadata } = repository.records;
+  let hasMore = true;
+  while (hasMore) {
+    const cursor = (await syncMetadata.read(PULL_CURSOR_ID)) ?? undefined;
+    const page = await api.call(listSessionChanges, { query: { cursor } });
+    if (cursor !== undefined && !syncMetadata.has(PULL_CURSOR_ID)) {
+      // A corrupt record reset the cursor during the request.
+      continue;
+    }
+    // Any other pending session learns of the change from the response to its push.
+    for (const remote of page.changes) {
+      if (!pendingWrites.has(remote.id)) {
+        repository.applyRemoteVersion(remote);
+      } else if (conflicts.has(remote.id)) {
+        conflicts.set(remote.id, remote);
+        repository.notifyChange();
+      }
+    }
+    if (page.cursor !== cursor) {
+      syncMetadata.set(PULL_CURSOR_ID, page.cursor);
+    }
+    hasMore = page.hasMore;
+  }
+}
+
+/** Pushes local edits, then pulls other devices' edits. Throws on a transient failure. Calls must not overlap. */
+export async function syncSessions(
+  repository: SessionRepository,
+  api: ApiClient,
+  deviceName: string,
+): Promise<void> {
+  const device = { id: await loadDeviceId(repository), name: deviceName };
+  for (const id of repository.records.pendingWrites.listIds()) {
+    await pushSession(repository, api, id, device);
+  }
+  await pullSessions(repository, api);
+}
