@@ -37,6 +37,8 @@ class ArrowStyle:
     label_color: Color
     label_start: float
     label_length: float
+    wrap_color: Color
+    wrap_length: float
     vane_colors: tuple[Color, Color, Color]
     vane_profile: tuple[tuple[float, float], ...]
     vane_length: float
@@ -85,16 +87,18 @@ def sample_arrow_style(sampler: Sampler) -> ArrowStyle:
     hen_color = sampler.choice(trim_colors)
     return ArrowStyle(
         radius=sampler.triangular(2, 4.8, 2.9),
-        color=sampler.choices([carbon, aluminum, anodized, wood], [72, 12, 11, 5])[0],
+        color=sampler.choices([carbon, aluminum, anodized, wood], [68, 12, 14, 6])[0],
         gloss=sampler.uniform(0.15, 1.25),
         highlight=sampler.choice([0, 15, 40, 120]) * sampler.random(),
         label_color=sampler.choice([sampler.sample_gray(150, 250)] * 2 + trim_colors[:1]),
         label_start=sampler.uniform(40, 380),
         label_length=sampler.choice([0, 1, 1]) * sampler.uniform(40, 190),
+        wrap_color=sampler.choice(trim_colors),
+        wrap_length=sampler.choice([0, 0, 0, 1]) * sampler.uniform(25, 190),
         vane_colors=(hen_color, hen_color, sampler.choice(trim_colors)),
         vane_profile=sampler.choice(VANE_PROFILES),
-        vane_length=sampler.uniform(40, 100),
-        vane_height=sampler.uniform(8, 16),
+        vane_length=sampler.sample_log_uniform(35, 105),
+        vane_height=sampler.uniform(6, 16),
         nock_color=sampler.choice(trim_colors),
         length=sampler.uniform(420, 700),
     )

@@ -39,7 +39,7 @@ def cast_shadows(canvas: Canvas, arrows: list[Arrow], sampler: Sampler) -> None:
 
 
 def simulate_camera(pixels: MatLike, sampler: Sampler) -> MatLike:
-    """Apply uneven light, glare, blur, noise and sharpening to a square image."""
+    """Apply uneven light, glare, overexposure, blur, noise and sharpening to a square image."""
     size = pixels.shape[0]
     exposure = (
         sampler.uniform(0.45, 0.85) if sampler.sample_flag(0.2) else sampler.uniform(0.85, 1.1)
@@ -52,8 +52,11 @@ def simulate_camera(pixels: MatLike, sampler: Sampler) -> MatLike:
     if sampler.sample_flag(0.2):
         glare = np.maximum(sampler.sample_noise(size, 3, 3), 0) * sampler.uniform(5, 35)
         image = cv2.add(image, cv2.merge([glare] * 3))
+    if sampler.sample_flag(0.05):
+        image = image * sampler.uniform(1, 1.3) + sampler.uniform(20, 70)
     if sampler.sample_flag(0.6):
-        sigma_x, sigma_y = (sampler.sample_log_uniform(0.3, 1.2) for _ in range(2))
+        max_sigma = 2.4 if sampler.sample_flag(0.2) else 1.2
+        sigma_x, sigma_y = (sampler.sample_log_uniform(max_sigma / 4, max_sigma) for _ in range(2))
         image = cv2.GaussianBlur(image, (0, 0), sigmaX=sigma_x, sigmaY=sigma_y)
     grain_count = int(size * sampler.uniform(0.5, 1))
     noise = sampler.sample_noise(size, grain_count, grain_count) * sampler.sample_log_uniform(

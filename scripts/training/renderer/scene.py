@@ -33,7 +33,7 @@ def sample_camera(sampler: Sampler) -> Viewpoint:
     angle = (
         sampler.uniform(0, MAX_VIEW_ANGLE) if sampler.sample_flag(0.4) else sampler.uniform(0, 0.35)
     )
-    distance = sampler.sample_log_uniform(850, 2200)
+    distance = sampler.sample_log_uniform(800, sampler.choice([1500, 2200, 4000]))
     return Viewpoint(sampler.sample_direction() * distance * math.tan(angle), distance)
 
 
@@ -96,6 +96,8 @@ def draw_wear(canvas: Canvas, scene: Scene, butt_color: Color, sampler: Sampler)
             wear.draw_hole(
                 arrow.tip + sampler.sample_offset(radius * 0.4), radius * sampler.uniform(0.9, 1.6)
             )
+        if scene.hole_count > 40 and sampler.sample_flag(0.25):
+            wear.draw_gash(arrow.tip + sampler.sample_offset(3), sampler.uniform(2.5, 6))
     wear.apply_relief()
 
 

@@ -25,14 +25,17 @@ def sample_reflection(
 
 
 def compute_paint(arrow: Arrow, heights: MatLike, across: MatLike, sampler: Sampler) -> MatLike:
-    """Return the diffuse color of the shaft with its lettering and highlight."""
+    """Return the diffuse color of the shaft with its lettering, bands, wrap and highlight."""
     style = arrow.style
     label_offsets = heights - (style.label_start + arrow.length - style.length)
-    glyphs = sampler.arrays.random((64, 4)) < sampler.uniform(0.3, 0.9)
+    glyphs = sampler.arrays.random((64, 4)) < sampler.uniform(0.3, 1.2)
+    if sampler.sample_flag(0.3):
+        glyphs[:] = glyphs[:, :1]
     glyph_rows = (label_offsets / sampler.uniform(3, 12)).astype(np.intp) % 64
     is_inked = glyphs[glyph_rows, ((across + 1) * 1.99).astype(np.intp)]
     is_inked &= (label_offsets > 0) & (label_offsets < style.label_length)
     paint = np.where(is_inked[:, None], style.label_color, style.color)
+    paint[heights > arrow.length - style.wrap_length] = style.wrap_color
     lit_side = sampler.uniform(-0.7, 0.7)
     diffuse = 1.05 - 0.25 * (across - lit_side) ** 2
     highlight = style.highlight * np.exp(-((across - lit_side) ** 2) * 10)

@@ -4,6 +4,7 @@ import cv2
 import numpy as np
 from cv2.typing import MatLike
 
+from .arrows import Viewpoint
 from .canvas import Canvas, list_corners
 from .faces import DESIGN_WEIGHTS, DESIGNS, sample_sheet
 from .lighting import simulate_camera
@@ -11,12 +12,16 @@ from .sampling import Sampler
 from .scene import Scene, draw_scene, sample_arrows, sample_camera, sample_neighbors
 
 TILE_SIZE = 208
+TYPICAL_ARROW_LENGTH = 550
 
 
-def sample_tips(canvas: Canvas, sampler: Sampler) -> list[complex]:
+def sample_tips(canvas: Canvas, camera: Viewpoint, sampler: Sampler) -> list[complex]:
     """Return scattered tips, some outside canvas, and often a tight group of up to 12."""
     tips = [canvas.sample_point(sampler) for _ in range(sampler.randint(1, 7))]
-    tips += [canvas.center + sampler.sample_offset(canvas.extent * 0.7) for _ in range(2)]
+    # These arrows have their nocks in view, which must not be taken for tips.
+    for _ in range(sampler.randint(1, 3)):
+        offset = canvas.sample_point(sampler) - camera.position
+        tips.append(camera.position + offset / camera.get_magnification(TYPICAL_ARROW_LENGTH))
     if sampler.sample_flag(0.5):
         center = canvas.center + sampler.sample_offset(canvas.extent / 6)
         count = sampler.choice([2, 2, 2, 3, 3, 4, 6, 12])
@@ -29,7 +34,7 @@ def render_tile(seed: int) -> tuple[MatLike, list[list[float]]]:
     """Return an image and, for each arrow, [tip x, tip y, nock x, nock y] in pixels."""
     sampler = Sampler(seed)
     sheet = sample_sheet(sampler, sampler.choices(list(DESIGNS.values()), DESIGN_WEIGHTS)[0])
-    scale = min(1.1, max(0.6, 255 / sheet.spot_radius)) * sampler.sample_log_uniform(0.8, 1.3)
+    scale = min(1.1, max(0.6, 255 / sheet.spot_radius)) * sampler.sample_log_uniform(0.68, 1.4)
     center = (
         sampler.choice(sheet.spot_centers)
         + sampler.sample_direction() * sheet.spot_radius * sampler.uniform(0, 0.95) ** 1.3
@@ -37,13 +42,14 @@ def render_tile(seed: int) -> tuple[MatLike, list[list[float]]]:
     size = round(TILE_SIZE * sampler.choice([1.5, 2]))
     origin = center - (1 + 1j) * TILE_SIZE / scale / 2
     canvas = Canvas(np.zeros((size, size, 3), np.uint8), origin, scale * size / TILE_SIZE)
+    camera = sample_camera(sampler)
     scene = Scene(
         sheets=[sheet, *sample_neighbors(sheet, sampler)],
         arrows=[]
         if sampler.sample_flag(0.04)
-        else sample_arrows(sample_tips(canvas, sampler), sampler),
-        camera=sample_camera(sampler),
-        hole_count=int(sampler.sample_log_uniform(12, 550) * min(1, sheet.spot_radius / 200)),
+        else sample_arrows(sample_tips(canvas, camera, sampler), sampler),
+        camera=camera,
+        hole_count=int(sampler.sample_log_uniform(25, 700) * min(1, sheet.spot_radius / 300)),
     )
     draw_scene(canvas, scene, sampler)
     image = simulate_camera(

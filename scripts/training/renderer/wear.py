@@ -21,7 +21,9 @@ class PaperWear:
         self.butt_color = butt_color
         self.depth = canvas.create_layer(1)
         self.open_probability = sampler.uniform(0.1, 0.9)
-        self.fiber_probability = sampler.uniform(0.1, 0.9)
+        self.fiber_probability = sampler.uniform(0.1, 1)
+        self.roughness = sampler.uniform(0.15, 0.55)
+        self.max_crack_count = sampler.choice([1, 2, 5])
 
     def sample_outline(self, center: complex, radius: float, roughness: float) -> list[complex]:
         rotation = self.sampler.sample_direction()
@@ -50,7 +52,7 @@ class PaperWear:
         sampler = self.sampler
         paper = self.canvas.read_color(center)
         fiber = mix_colors(paper, FIBER, sampler.uniform(0.25, 0.9))
-        outline = self.sample_outline(center, radius, sampler.uniform(0.08, 0.45))
+        outline = self.sample_outline(center, radius, sampler.uniform(0.03, self.roughness))
         self.depth.draw_circle(
             center, radius * sampler.uniform(0.9, 1.7), (sampler.uniform(40, 255),)
         )
@@ -65,21 +67,23 @@ class PaperWear:
             self.canvas.draw_path(
                 outline[: sampler.randint(2, 7)], fiber, sampler.uniform(0.3, 1.3)
             )
-        for _ in range(sampler.choice([0, 0, 0, 1, 2, 3])):
+        for _ in range(sampler.randint(-1, self.max_crack_count)):
             color = sampler.choice([fiber, scale_color(paper, sampler.uniform(0.2, 0.7))])
             self.draw_crack(sampler.choice(outline), radius * sampler.uniform(0.7, 3), color, 0.5)
+
+    def draw_gash(self, center: complex, radius: float) -> None:
+        sampler = self.sampler
+        color = self.sample_interior_color()
+        self.canvas.fill_polygon(self.sample_outline(center, radius, 0.7), color)
+        self.draw_crack(center, sampler.uniform(5, 22), color, sampler.uniform(0.4, 2))
+        flap = self.sample_outline(center + sampler.sample_offset(6), sampler.uniform(3, 9), 0.5)
+        self.depth.fill_polygon(flap, (sampler.uniform(20, 160),))
 
     def draw_torn_area(self, center: complex, spread: float) -> None:
         """Draw the shredded paper that many arrows leave in one area."""
         sampler = self.sampler
         for _ in range(sampler.randint(3, 28)):
-            point = center + sampler.sample_offset(spread)
-            color = self.sample_interior_color()
-            radius = sampler.sample_log_uniform(1, 6)
-            self.canvas.fill_polygon(self.sample_outline(point, radius, 0.8), color)
-            self.draw_crack(point, sampler.uniform(5, 22), color, sampler.uniform(0.4, 2))
-            flap = self.sample_outline(point + sampler.sample_offset(6), sampler.uniform(3, 9), 0.5)
-            self.depth.fill_polygon(flap, (sampler.uniform(20, 160),))
+            self.draw_gash(center + sampler.sample_offset(spread), sampler.sample_log_uniform(1, 6))
 
     def draw_pen_mark(self, hole: complex) -> None:
         direction = self.sampler.sample_direction()
@@ -98,6 +102,10 @@ class PaperWear:
             canvas.size, cell_count, cell_count // sampler.randint(1, 3)
         )
         height = cv2.scaleAdd(wrinkles, sampler.uniform(20, 260), height)
-        light = sampler.sample_direction() * sampler.uniform(0.3, 1.5) * sigma / 700
+        if sampler.sample_flag(0.18):
+            # The absolute value of smooth noise has sharp ridges, as crumpled paper does.
+            folds = sampler.sample_noise(canvas.size, sampler.randint(2, 7), sampler.randint(2, 7))
+            height = cv2.scaleAdd(np.abs(folds), sampler.uniform(600, 3500), height)
+        light = sampler.sample_direction() * sampler.uniform(0.3, 1.7) * sigma / 700
         kernel = np.array([[0, -light.imag, 0], [-light.real, 0, light.real], [0, light.imag, 0]])
-        canvas.apply_gain(cv2.filter2D(height, -1, kernel, delta=1))
+        canvas.apply_gain(np.maximum(cv2.filter2D(height, -1, kernel, delta=1), 0.35))
