@@ -1,0 +1,182 @@
+import {
+  createInMemoryServer,
+  type InMemoryServer,
+} from '../../../test/inMemoryServer';
+import {
+  buildArrow,
+  buildFinishedSession,
+  buildRoundSession,
+  enterArrows,
+  repeatLabel,
+} from '../../../test/sessionFactory';
+import { createApiClient } from '../../api/apiClient';
+import { sumBy } from '../../archery/arithmetic';
+import { addArrows, undoArrow } from '../../archery/sessionEditing';
+import { computeTotals } from '../../archery/totals';
+import { syncSessions } from '../../sync/sessionSync';
+import { openSimulatedDevice, type SimulatedDevice } from './simulatedDevice';
+
+let server: InMemoryServer;
+let device: SimulatedDevice;
+
+beforeEach(async () => {
+  server = createInMemoryServer();
+  device = await openSimulatedDevice(server);
+});
+
+function listServerTotals() {
+  return server
+    .listSessions(device.userId)
+    .map(({ session }) => session && computeTotals(session).total);
+}
+
+test('72 nines, three undone and entered again, with the upload sent twice, are 72 arrows and 648', async () => {
+  const { repository } = device;
+  const beforeUndo = addArrows(
+    enterArrows(buildRoundSession(), repeatLabel('9', 71)),
+    [buildArrow('9')],
+  );
+  repository.saveSession(beforeUndo);
+  await device.runSync();
+
+  repository.saveSession(
+    enterArrows(undoArrow(undoArrow(undoArrow(beforeUndo))), ['9', '9', '9']),
+  );
+  await device.runSync(['repeatRequest']);
+
+  expect(
+    server
+      .listSessions(device.userId)
+      .map(({ session }) => computeTotals(session!)),
+  ).toMatchObject([{ arrowCount: 72, total: 648 }]);
+});
+
+test('40,000 arrows sync to a new phone, which restarts offline with the same totals and saves another end', async () => {
+  // 556 rounds of 72 nines are 40,032 arrows.
+  for (let roundIndex = 0; roundIndex < 556; roundIndex++) {
+    device.repository.saveSession(buildFinishedSession('wa720_70', '9'));
+  }
+  await device.runSync();
+  const newPhone = await openSimulatedDevice(server);
+  await newPhone.runSync();
+
+  const restartedPhone = await newPhone.restartApp();
+  restartedPhone.repository.saveSession(
+    enterArrows(buildRoundSession(), repeatLabel('10', 6)),
+  );
+  const { index } = (await restartedPhone.restartApp()).repository;
+
+  expect(
+    sumBy(
+      await index.readSummaries(index.listEntries()),
+      summary => summary.total,
+    ),
+  ).toBe(40_032 * 9 + 60);
+});
+
+test('a session that the server rejects is marked and does not block the next one', async () => {
+  const invalidSession = buildRoundSession('portsmouth', {
+    notes: 'x'.repeat(6000),
+  });
+  device.repository.saveSession(invalidSession);
+  device.repository.saveSession(buildFinishedSession('portsmouth', '9'));
+
+  await device.runSync();
+
+  expect(device.repository.getSyncState(invalidSession.id)).toBe('rejected');
+  expect(listServerTotals()).toEqual([540]);
+});
+
+test("a captive portal's 200 page does not acknowledge a write", async () => {
+  const session = buildFinishedSession('portsmouth', '9');
+  device.repository.saveSession(session);
+  const api = createApiClient({
+    baseUrl: '',
+    adapter: async config => ({
+      status: 200,
+      statusText: 'OK',
+      headers: {},
+      config,
+      data: '<html>Log in</html>',
+    }),
+  });
+
+  await expect(
+    syncSessions(device.repository, api, 'Test phone'),
+  ).rejects.toMatchObject({ status: null });
+
+  expect(device.repository.getSyncState(session.id)).toBe('local');
+});
+
+test.each([
+  ['local', [8]],
+  ['remote', [10]],
+  ['both', [10, 8]],
+] as const)(
+  'choosing %s in a conflict between a local 8 and a remote 10 leaves totals %j',
+  async (choice, expectedTotals) => {
+    const session = buildRoundSession();
+    const otherDevice = await openSimulatedDevice(server);
+    otherDevice.repository.saveSession(enterArrows(session, ['10']));
+    await otherDevice.runSync();
+    device.repository.saveSession(enterArrows(session, ['8']));
+    await device.runSync();
+
+    await device.repository.resolveConflict(session.id, choice);
+    await device.runSync();
+
+    expect(listServerTotals()).toEqual(expectedTotals);
+  },
+);
+
+test('arrows reach the server while the storage is full', async () => {
+  device.storage.isFull = true;
+  device.repository.saveSession(buildFinishedSession('portsmouth', '9'));
+
+  await device.runSync();
+
+  expect(listServerTotals()).toEqual([540]);
+});
+
+describe('a corrupt record', () => {
+  const session = buildFinishedSession('portsmouth', '9');
+
+  async function corruptRecords(collectionName: string) {
+    await device.database.flush();
+    for (const key of device.storage.values.keys()) {
+      if (key.startsWith(`${collectionName}:`)) {
+        device.storage.values.set(key, '{"truncated');
+      }
+    }
+    device = await device.restartApp();
+  }
+
+  beforeEach(() => device.repository.saveSession(session));
+
+  test("of a session is replaced by the server's version, and is never pushed as a deletion", async () => {
+    await device.runSync();
+    device.repository.saveSession({ ...session, notes: 'unsent' });
+    await corruptRecords('session');
+
+    await device.runSync();
+
+    expect(await device.listSessions()).toEqual([session]);
+  });
+
+  test('of a summary is computed again', async () => {
+    await corruptRecords('summary');
+    const { index } = device.repository;
+
+    expect(await index.readSummaries(index.listEntries())).toMatchObject([
+      { total: 540 },
+    ]);
+  });
+
+  test('of an outbox entry still pushes its session', async () => {
+    await corruptRecords('pending');
+
+    await device.runSync();
+
+    expect(listServerTotals()).toEqual([540]);
+  });
+});
