@@ -1,1 +1,19 @@
-export type MediaTables = Record<never, never>;
+import type { Generated, Selectable } from 'kysely';
+import type { MediaKind } from '../../src/contract/media';
+
+export interface MediaTables {
+  media: {
+    id: string;
+    userId: string;
+    kind: MediaKind;
+    /** Pixels, as displayed. */
+    width: number;
+    height: number;
+    videoSec: number | null;
+    byteCount: number;
+    isAttached: Generated<boolean>;
+    createdAt: string;
+  };
+}
+
+export type MediaRow = Selectable<MediaTables['media']>;
