@@ -1,1 +1,3 @@
-export const statsScreens = {};
+import { PaywallScreen } from './PaywallScreen';
+
+export const statsScreens = { Paywall: PaywallScreen };

@@ -1,0 +1,38 @@
+import {
+  ChartColumn,
+  Crosshair,
+  Infinity as InfinityIcon,
+  MessageSquareText,
+} from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+
+const BENEFITS = [
+  { name: 'sessions', icon: InfinityIcon },
+  { name: 'charts', icon: ChartColumn },
+  { name: 'coach', icon: MessageSquareText },
+  { name: 'sight', icon: Crosshair },
+] as const;
+
+export function ProBenefits(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      {BENEFITS.map(({ name, icon }) => (
+        <ListRow
+          key={name}
+          icon={icon}
+          title={t(`pro.benefits.${name}.title`)}
+          subtitle={t(`pro.benefits.${name}.detail`)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingHorizontal: 0, paddingVertical: 4 },
+});
