@@ -1,5 +1,6 @@
 html {
   height: 100%;
+  overflow: hidden;
   background: #383838;
   font-family:
     -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif;
