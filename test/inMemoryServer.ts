@@ -82,6 +82,7 @@ function createUserRow(authSubject: string, now: Date): UserRow {
     isProfileComplete: false,
     latitude: null,
     longitude: null,
+    category: null,
     permissionsAsked: { camera: false, photos: false, mic: false },
     verifiedByClubId: null,
     proExpiresAt: null,

@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Services } from '../../src/services/services';
+import { createStandInBilling } from '../billing';
 import { standInSignIn } from '../signIn';
 import { DatePicker } from './DatePicker';
 import { connectivity, device, geolocation, tokenStore } from './device';
@@ -23,5 +24,6 @@ export const browserServices: Services = {
   mediaPicker,
   files,
   dialogs,
+  billing: createStandInBilling(createAsyncStorage('test-store'), dialogs),
   DatePicker,
 };

@@ -8,6 +8,7 @@ create table users (
   language text not null default 'en',
   is_minor boolean not null default false,
   is_private boolean not null default false,
+  category jsonb,
   is_profile_complete boolean not null default false,
   latitude double precision,
   longitude double precision,

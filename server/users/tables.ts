@@ -18,6 +18,7 @@ export interface UsersTables {
     language: Generated<Language>;
     isMinor: Generated<boolean>;
     isPrivate: Generated<boolean>;
+    category: Profile['category'];
     isProfileComplete: Generated<boolean>;
     /** Degrees, rounded to 0.01. Both are null or neither is. */
     latitude: number | null;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { AGE_GROUPS, GENDERS } from '../archery/category';
 import { BOW_TYPES } from '../archery/session';
 import { createRequiredTextSchema, idSchema, timestampSchema } from './common';
 import { defineRoute } from './route';
@@ -26,6 +27,12 @@ export type AuthProvider = (typeof AUTH_PROVIDERS)[number];
 export const USER_ROLES = ['athlete', 'coach', 'referee', 'club'] as const;
 export type UserRole = (typeof USER_ROLES)[number];
 
+export const categoryDetailsSchema = z.object({
+  gender: z.enum(GENDERS),
+  ageGroup: z.enum(AGE_GROUPS),
+  isLongbow: z.boolean(),
+});
+
 /** The fields that a user may edit. */
 export const profileSchema = z.object({
   displayName: createRequiredTextSchema(60),
@@ -34,6 +41,8 @@ export const profileSchema = z.object({
   language: z.enum(LANGUAGES),
   isMinor: z.boolean(),
   isPrivate: z.boolean(),
+  /** Optional, for Archery GB classes. Only the owner sees it. */
+  category: categoryDetailsSchema.nullable(),
   /** Rounded to 0.01°. Null opts out of Discover. */
   locationGeo: z
     .object({

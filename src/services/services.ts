@@ -1,4 +1,5 @@
 import { createContext, useContext, type ComponentType } from 'react';
+import type { Billing } from './billing';
 import type { DatePickerProps } from './datePicker';
 import type { Connectivity, Device, Geolocation } from './device';
 import type { Dialogs } from './dialogs';
@@ -21,6 +22,7 @@ export interface Services {
   mediaPicker: MediaPicker;
   files: Files;
   dialogs: Dialogs;
+  billing: Billing;
   DatePicker: ComponentType<DatePickerProps>;
 }
 
