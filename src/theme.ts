@@ -58,6 +58,7 @@ export const MARK_COLORS = {
   arrowMark: '#FF6600',
   arrowMarkEdge: '#FFFFFF',
   groupCenter: '#00E676',
+  heat: '#5B12C9',
 } as const;
 
 export const RADII = { control: 8, chip: 6 } as const;

@@ -53,6 +53,8 @@ export interface End {
   confirmed: boolean;
   /** In entry order. */
   arrows: Arrow[];
+  /** The archer moved the sight or the aiming point after this end. */
+  isSightMovedAfter?: boolean;
 }
 
 export interface Stage {

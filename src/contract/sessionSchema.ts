@@ -42,6 +42,7 @@ const endSchema = z.object({
   isSighter: z.boolean(),
   confirmed: z.boolean(),
   arrows: z.array(arrowSchema).max(SESSION_LIMITS.maxArrowsPerEnd),
+  isSightMovedAfter: z.boolean().optional(),
 });
 
 export const stageSchema = z.object({

@@ -9,6 +9,7 @@ import { syncSessions } from '../sync/sessionSync';
 import { SyncScheduler } from '../sync/syncLoop';
 import type { AccountCore } from './accountCore';
 import { readActiveSessionId } from './activeSession';
+import { openEquipmentStore, type EquipmentState } from './equipmentStore';
 import { createQueryClient } from './queryClient';
 import { createUserStore, type UserState } from './userStore';
 
@@ -22,6 +23,7 @@ export interface Account extends AccountCore {
   token: string;
   userStore: StoreApi<UserState>;
   sessions: SessionRepository;
+  equipmentStore: StoreApi<EquipmentState>;
   /** The session that was on the Scoring screen when the process last ended. */
   interruptedSessionId: string | null;
 }
@@ -95,6 +97,7 @@ export async function openAccount({
     token,
     userStore: createUserStore(core, user),
     sessions: startSessionSync(core, services),
+    equipmentStore: await openEquipmentStore(core),
     interruptedSessionId: await readActiveSessionId(database),
   };
 }
