@@ -1,10 +1,4 @@
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replaceAll('ı', 'i');
-}
+import { normalizeText } from '../contract/searchText';
 
 /** True if `text` contains every word of `searchText`, ignoring case, accents and spaces. */
 export function matchesSearch(text: string, searchText: string): boolean {
