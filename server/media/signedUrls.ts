@@ -1,48 +1,56 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import { z } from 'zod';
+import { idSchema } from '../../src/contract/common';
 import type { ServerContext } from '../context';
 
 /** URLs signed within one interval are equal, so that phones can cache the files. */
 const SIGNING_INTERVAL_SEC = 15 * 60;
 
-type SigningContext = Pick<ServerContext, 'now' | 'signingSecret'>;
+const signedQuerySchema = z.object({
+  viewer: idSchema,
+  /** Unix time in seconds. */
+  expires: z.coerce.number(),
+  signature: z.hash('sha256'),
+});
 
 function computeSignature(
   signingSecret: string,
+  viewerId: string,
   mediaId: string,
   expires: number,
-): string {
+): Buffer {
   return createHmac('sha256', signingSecret)
-    .update(`media:${mediaId}:${expires}`)
-    .digest('base64url');
+    .update(`media:${mediaId}:${viewerId}:${expires}`)
+    .digest();
 }
 
 /** The URL is valid for 15 to 30 minutes. */
 export function signMediaUrl(
-  { now, signingSecret }: SigningContext,
+  { now, signingSecret }: ServerContext,
+  viewerId: string,
   mediaId: string,
 ): string {
   const intervalIndex = Math.floor(
     now().getTime() / 1000 / SIGNING_INTERVAL_SEC,
   );
   const expires = (intervalIndex + 2) * SIGNING_INTERVAL_SEC;
-  const signature = computeSignature(signingSecret, mediaId, expires);
-  return `/media/${mediaId}?expires=${expires}&signature=${signature}`;
+  const signature = computeSignature(signingSecret, viewerId, mediaId, expires);
+  return `/media/${mediaId}?viewer=${viewerId}&expires=${expires}&signature=${signature.toString('hex')}`;
 }
 
-/** `expires` is a Unix time in seconds. */
-export function isMediaUrlValid(
-  { now, signingSecret }: SigningContext,
+/** Returns the id of the viewer whom the URL was signed for, or null if it is unsigned, altered or expired. */
+export function verifyMediaUrl(
+  { now, signingSecret }: ServerContext,
   mediaId: string,
-  expires: number,
-  signature: string,
-): boolean {
-  const expected = Buffer.from(
-    computeSignature(signingSecret, mediaId, expires),
+  query: unknown,
+): string | null {
+  const { data } = signedQuerySchema.safeParse(query);
+  if (!data || now().getTime() >= data.expires * 1000) {
+    return null;
+  }
+  const isAuthentic = timingSafeEqual(
+    Buffer.from(data.signature, 'hex'),
+    computeSignature(signingSecret, data.viewer, mediaId, data.expires),
   );
-  const actual = Buffer.from(signature);
-  return (
-    actual.length === expected.length &&
-    timingSafeEqual(actual, expected) &&
-    now().getTime() < expires * 1000
-  );
+  return isAuthentic ? data.viewer : null;
 }

@@ -10,10 +10,15 @@ export interface MediaTables {
     width: number;
     height: number;
     videoSec: number | null;
-    byteCount: number;
     isAttached: Generated<boolean>;
     createdAt: string;
   };
 }
 
 export type MediaRow = Selectable<MediaTables['media']>;
+
+/** What the server measures in a file. */
+export type MediaProperties = Pick<
+  MediaRow,
+  'kind' | 'width' | 'height' | 'videoSec'
+>;

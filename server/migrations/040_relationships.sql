@@ -17,3 +17,26 @@ create table blocks (
   check (blocker_id <> blocked_id)
 );
 create index on blocks (blocked_id, blocker_id);
+
+create index on users (id) where suspended_at is not null;
+
+-- Maintained by a trigger, because an account deletion removes follows by cascade.
+create table follower_counts (
+  user_id uuid primary key references users on delete cascade,
+  follower_count integer not null
+);
+
+create function update_follower_count() returns trigger language plpgsql as $$
+begin
+  if old.is_approved then
+    update follower_counts set follower_count = follower_count - 1 where user_id = old.followee_id;
+  end if;
+  if new.is_approved then
+    insert into follower_counts values (new.followee_id, 1)
+    on conflict (user_id) do update set follower_count = follower_counts.follower_count + 1;
+  end if;
+  return null;
+end $$;
+
+create trigger update_follower_count after insert or update or delete on follows
+for each row execute function update_follower_count();

@@ -6,7 +6,6 @@ create table media (
   width integer not null,
   height integer not null,
   video_sec integer,
-  byte_count integer not null,
   -- Set once a post, story or profile uses the file; it can be used only once.
   is_attached boolean not null default false,
   created_at timestamptz not null

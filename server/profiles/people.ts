@@ -1,7 +1,11 @@
+import type { RawBuilder } from 'kysely';
 import type { Person } from '../../src/contract/people';
 import type { ServerContext } from '../context';
+import type { Database, DatabaseTransaction } from '../database/tables';
+import { createNotFoundError } from '../http/apiError';
 import { signMediaUrl } from '../media/signedUrls';
-import { canSeeAccount } from './visibility';
+import type { UserRow } from '../users/tables';
+import { canSeeAccount, canSeePerson } from './visibility';
 
 /** Loads users by id in one query. It hides photos from `viewerId` as needed, and filters out nobody. */
 export async function loadPeople(
@@ -25,7 +29,7 @@ export async function loadPeople(
       {
         ...fields,
         verified: verifiedByClubId !== null,
-        photoUrl: mediaId && signMediaUrl(context, mediaId),
+        photoUrl: mediaId && signMediaUrl(context, viewerId, mediaId),
       },
     ]),
   );
@@ -46,4 +50,59 @@ export async function attachPeople<Row extends { userId: string }>(
     const person = people.get(row.userId);
     return person ? [{ ...row, person }] : [];
   });
+}
+
+export async function loadPerson(
+  context: ServerContext,
+  viewerId: string,
+  userId: string,
+): Promise<Person> {
+  const person = (await loadPeople(context, viewerId, [userId])).get(userId);
+  if (!person) {
+    throw createNotFoundError('Person');
+  }
+  return person;
+}
+
+/** A hidden person gets the same answer as one who does not exist. */
+function requireUser(
+  db: Database,
+  userId: string,
+  isVisible: RawBuilder<boolean>,
+): Promise<UserRow> {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .where(isVisible)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Person'));
+}
+
+export function requireVisiblePerson(
+  db: Database,
+  viewerId: string,
+  userId: string,
+): Promise<UserRow> {
+  return requireUser(db, userId, canSeePerson(viewerId));
+}
+
+export function requireVisibleAccount(
+  db: Database,
+  viewerId: string,
+  userId: string,
+): Promise<UserRow> {
+  return requireUser(db, userId, canSeeAccount(viewerId));
+}
+
+/** Serializes the user's transactions that check before they write. */
+export async function lockUser(
+  transaction: DatabaseTransaction,
+  userId: string,
+): Promise<void> {
+  await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .execute();
 }

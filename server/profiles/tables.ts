@@ -7,5 +7,9 @@ export interface ProfilesTables {
     createdAt: string;
   };
   blocks: { blockerId: string; blockedId: string; createdAt: string };
+  /** Maintained by a trigger on `follows`. */
+  followerCounts: { userId: string; followerCount: number };
+  /** Maintained by a trigger on `users`. */
+  nameSuffixes: { suffix: string; userId: string };
   profilePhotos: { userId: string; mediaId: string };
 }

@@ -1,5 +1,23 @@
 import { sql, type RawBuilder } from 'kysely';
 
+/** A subquery of the users whom the viewer has blocked or is blocked by. */
+export function selectBlockedIds(viewerId: string): RawBuilder<string> {
+  return sql<string>`(
+    select blocked_id from blocks where blocker_id = ${viewerId}
+    union all
+    select blocker_id from blocks where blocked_id = ${viewerId}
+  )`;
+}
+
+/** A subquery of the viewer and the users whom the viewer follows with approval, as `user_id`. */
+export function selectFollowedIds(viewerId: string): RawBuilder<string> {
+  return sql<string>`(
+    select ${viewerId}::uuid as user_id
+    union all
+    select followee_id from follows where follower_id = ${viewerId} and is_approved
+  )`;
+}
+
 /**
  * Whether the viewer has blocked the user in `userIdColumn` (such as `posts.userId`), or the
  * reverse. PostgreSQL hashes the uncorrelated subquery once. A null column gives false.
@@ -8,11 +26,7 @@ export function isBlockedEitherWay(
   viewerId: string,
   userIdColumn: string,
 ): RawBuilder<boolean> {
-  return sql<boolean>`coalesce(${sql.ref(userIdColumn)} in (
-    select blocked_id from blocks where blocker_id = ${viewerId}
-    union all
-    select blocker_id from blocks where blocked_id = ${viewerId}
-  ), false)`;
+  return sql<boolean>`coalesce(${sql.ref(userIdColumn)} in ${selectBlockedIds(viewerId)}, false)`;
 }
 
 /** Whether the viewer may see the name, comments and reactions of the joined `users` row. */
@@ -31,15 +45,11 @@ export function canSeeAccount(
   viewerId: string,
   usersAlias = 'users',
 ): RawBuilder<boolean> {
-  const userId = sql.ref(`${usersAlias}.id`);
   return sql<boolean>`(
     ${canSeePerson(viewerId, usersAlias)}
     and (
       not ${sql.ref(`${usersAlias}.isPrivate`)}
-      or ${userId} = ${viewerId}
-      or ${userId} in (
-        select followee_id from follows where follower_id = ${viewerId} and is_approved
-      )
+      or ${sql.ref(`${usersAlias}.id`)} in ${selectFollowedIds(viewerId)}
     )
   )`;
 }

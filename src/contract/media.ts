@@ -1,13 +1,16 @@
 import { z } from 'zod';
 import { idSchema } from './common';
+import { defineRoute } from './route';
 
-export const MEDIA_KINDS = ['photo', 'video'] as const;
+const MEDIA_KINDS = ['photo', 'video'] as const;
 export type MediaKind = (typeof MEDIA_KINDS)[number];
 
 export const MEDIA_LIMITS = {
   maxVideoSec: 60,
   maxVideoMegabytes: 200,
   maxPhotoMegabytes: 30,
+  maxPhotoMegapixels: 64,
+  maxDailyUploadCount: 100,
 } as const;
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
@@ -16,9 +19,6 @@ export const BYTES_PER_MEGABYTE = 1024 * 1024;
 export function isVideoTooLong(durationSec: number): boolean {
   return Math.round(durationSec) > MEDIA_LIMITS.maxVideoSec;
 }
-
-/** `POST` a multipart body with one file to this path; the response is a `Media`. */
-export const MEDIA_UPLOAD_PATH = '/media';
 
 export const mediaSchema = z.object({
   id: idSchema,
@@ -31,3 +31,10 @@ export const mediaSchema = z.object({
   videoSec: z.int().nullable(),
 });
 export type Media = z.infer<typeof mediaSchema>;
+
+export const uploadMedia = defineRoute({
+  method: 'POST',
+  path: '/media',
+  summary: 'Upload one photo or video as multipart/form-data',
+  response: mediaSchema,
+});
