@@ -1,4 +1,5 @@
 import { sumBy } from './arithmetic';
+import { findFirstInteger } from './binarySearch';
 import type { Face } from './face';
 import { faceByCode } from './faces';
 import type { Round } from './round';
@@ -53,17 +54,11 @@ export function computeTableScore(round: Round, handicapValue: number): number {
 
 /** The smallest whole handicap whose table score is below `score`. */
 function findFirstHandicapBelow(round: Round, score: number): number {
-  let low = MIN_HANDICAP;
-  let high = MAX_HANDICAP;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (computeTableScore(round, middle) < score) {
-      high = middle;
-    } else {
-      low = middle + 1;
-    }
-  }
-  return low;
+  return findFirstInteger(
+    MIN_HANDICAP,
+    MAX_HANDICAP,
+    handicapValue => computeTableScore(round, handicapValue) < score,
+  );
 }
 
 export function assertRoundScore(round: Round, score: number): void {

@@ -1,31 +1,36 @@
-import type { Session } from '../archery/session';
+import { findFirstInteger } from '../archery/binarySearch';
+import type { Session, SessionOrigin } from '../archery/session';
 import {
   summarizeSession,
   type SessionSummary,
 } from '../archery/sessionSummary';
 import type { Collection, LocalDatabase } from './localDatabase';
+import { StatisticsCache } from './statisticsCache';
 
 export interface SessionIndexEntry {
   id: string;
   shotDate: string;
   startedAt: string;
+  origin: SessionOrigin;
 }
 
 function buildSummaryKey({
   shotDate,
   startedAt,
   id,
+  origin,
 }: SessionIndexEntry): string {
-  return `${shotDate}_${startedAt}_${id}`;
+  return `${shotDate}_${startedAt}_${id}_${origin}`;
 }
 
 function parseSummaryKey(key: string): SessionIndexEntry {
-  const [shotDate = '', startedAt = '', id = ''] = key.split('_');
-  return { id, shotDate, startedAt };
+  const [shotDate = '', startedAt = '', id = '', origin] = key.split('_');
+  return { id, shotDate, startedAt, origin: origin as SessionOrigin };
 }
 
 /** Session summaries under keys that hold their dates, so that a page or date range reads only its own records. */
 export class SessionIndex {
+  readonly statistics: StatisticsCache;
   private readonly summaries: Collection<SessionSummary>;
   private readonly sessions: Collection<Session>;
   private readonly entriesById: Map<string, SessionIndexEntry>;
@@ -34,6 +39,7 @@ export class SessionIndex {
   constructor(database: LocalDatabase, sessions: Collection<Session>) {
     this.summaries = database.getCollection('summary');
     this.sessions = sessions;
+    this.statistics = new StatisticsCache(database, this);
     this.entriesById = new Map(
       this.listEntries().map(entry => [entry.id, entry]),
     );
@@ -47,6 +53,25 @@ export class SessionIndex {
       .reverse()
       .map(parseSummaryKey);
     return this.sortedEntries;
+  }
+
+  /** The entries whose `shotDate` starts with `period`, newest first. */
+  listPeriodEntries(period: string): SessionIndexEntry[] {
+    const entries = this.listEntries();
+    const getEntryPeriod = (index: number): string =>
+      entries[index]?.shotDate.slice(0, period.length) ?? '';
+    return entries.slice(
+      findFirstInteger(
+        0,
+        entries.length,
+        index => getEntryPeriod(index) <= period,
+      ),
+      findFirstInteger(
+        0,
+        entries.length,
+        index => getEntryPeriod(index) < period,
+      ),
+    );
   }
 
   async readSummaries(
@@ -66,6 +91,9 @@ export class SessionIndex {
     const previousEntry = this.entriesById.get(id);
     const previousKey = previousEntry ? buildSummaryKey(previousEntry) : null;
     const key = session ? buildSummaryKey(session) : null;
+    if (previousEntry) {
+      this.statistics.invalidateDate(previousEntry.shotDate);
+    }
     if (key !== previousKey) {
       this.sortedEntries = null;
       this.entriesById.delete(id);
@@ -76,6 +104,7 @@ export class SessionIndex {
     if (session && key) {
       this.entriesById.set(id, parseSummaryKey(key));
       this.summaries.set(key, summarizeSession(session));
+      this.statistics.invalidateDate(session.shotDate);
     }
   }
 
