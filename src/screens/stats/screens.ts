@@ -1,3 +1,7 @@
+import { CategoryScreen } from './CategoryScreen';
 import { PaywallScreen } from './PaywallScreen';
 
-export const statsScreens = { Paywall: PaywallScreen };
+export const statsScreens = {
+  Category: CategoryScreen,
+  Paywall: PaywallScreen,
+};
