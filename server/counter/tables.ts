@@ -1,1 +1,11 @@
-export type CounterTables = Record<never, never>;
+import type { Generated } from 'kysely';
+
+export interface CounterTables {
+  counterTaps: { userId: string; id: string };
+  counterDays: {
+    userId: string;
+    date: string;
+    arrowCount: number;
+    changeNumber: Generated<number>;
+  };
+}
