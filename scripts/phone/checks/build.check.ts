@@ -7,7 +7,7 @@ import { dependencies } from '../../../package.json';
 import { findMatches, listFiles, listMissing, readText } from './sourceFiles';
 
 const OUTPUT_DIRECTORY = 'build/phone';
-const IOS_ONLY_MODULES: string[] = [];
+const IOS_ONLY_MODULES = ['NativeBilling'];
 const JAVASCRIPT_ONLY_PACKAGES = ['react-native', 'lucide-react-native'];
 
 const moduleNames = listFiles('src/phone/specs', /\/Native\w+\.ts$/).map(path =>
