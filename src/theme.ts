@@ -61,6 +61,14 @@ export const MARK_COLORS = {
   heat: '#5B12C9',
 } as const;
 
+/** The timer's traffic lights; the same in both schemes. */
+export const TIMER_PAINTS = {
+  waiting: PAINTS.gray,
+  stop: PAINTS.red,
+  shoot: { fill: '#14803C', text: '#FFFFFF' },
+  warning: PAINTS.gold,
+};
+
 export const RADII = { control: 8, chip: 6 } as const;
 export const SCREEN_PADDING = 16;
 export const MIN_TOUCH_SIZE = 44;

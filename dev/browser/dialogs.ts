@@ -1,6 +1,6 @@
 import type { Dialogs } from '../../src/services/dialogs';
 
-function createElement<Tag extends keyof HTMLElementTagNameMap>(
+export function createElement<Tag extends keyof HTMLElementTagNameMap>(
   tag: Tag,
   properties: Partial<HTMLElementTagNameMap[Tag]>,
   ...children: (Node | string)[]

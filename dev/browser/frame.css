@@ -62,6 +62,11 @@ dialog form {
   display: flex;
   gap: 8px;
 }
+dialog input {
+  flex: 1;
+  padding: 10px;
+  font-size: 15px;
+}
 dialog button {
   flex: 1;
   min-height: 44px;

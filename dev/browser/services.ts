@@ -6,8 +6,11 @@ import { DatePicker } from './DatePicker';
 import { connectivity, device, geolocation, tokenStore } from './device';
 import { dialogs } from './dialogs';
 import { files } from './files';
+import { lockScreenCounter } from './lockScreenCounter';
 import { mediaPicker } from './mediaPicker';
+import { clock, notifier } from './notifier';
 import { permissions } from './permissions';
+import { speech } from './speech';
 
 /** Defined by dev/start.ts, or by a browser test. */
 declare const LINECUTTER_API_URL: string;
@@ -25,5 +28,9 @@ export const browserServices: Services = {
   files,
   dialogs,
   billing: createStandInBilling(createAsyncStorage('test-store'), dialogs),
+  clock,
+  notifier,
+  lockScreenCounter,
+  speech,
   DatePicker,
 };

@@ -1,8 +1,9 @@
 import type { DevServer } from '../server/startDevServer';
+import { seedCounter } from './counter';
 import { createDemoAccounts } from './demoAccounts';
 import { seedSessions } from './sessions';
 
-const SEED_STEPS = [seedSessions];
+const SEED_STEPS = [seedSessions, seedCounter];
 
 /** Fills an empty database through the server's own routes; leaves any other unchanged. */
 export async function seedDemoData(server: DevServer): Promise<void> {

@@ -17,6 +17,8 @@ export interface ArrowEntry {
   selectedIndex: number | null;
   selectArrow(arrowIndex: number | null): void;
   enterArrow(arrow: Arrow): void;
+  /** Enters all of `arrows` or none. Only a single arrow replaces the selected one. */
+  enterArrows(arrows: Arrow[]): boolean;
   undoLastArrow(): void;
   confirmOpenEnd(): void;
 }
@@ -27,35 +29,46 @@ export function useArrowEntry(sessionId: string): ArrowEntry {
   const { showToast } = useToast();
   const [selectedIndex, selectArrow] = useState<number | null>(null);
 
-  // Stable between arrows, so that the memoized Keypad does not render again.
-  const enterArrow = useCallback(
-    (arrow: Arrow) => {
+  const enterArrows = useCallback(
+    (arrows: Arrow[]) => {
       const session = sessions.getLoadedSession(sessionId);
       if (!session) {
-        return;
+        return false;
       }
+      const [firstArrow] = arrows;
       const edited =
-        selectedIndex === null
-          ? addArrows(session, [arrow])
-          : replaceArrow(session, selectedIndex, arrow);
+        selectedIndex !== null && firstArrow && arrows.length === 1
+          ? replaceArrow(session, selectedIndex, firstArrow)
+          : addArrows(session, arrows);
       selectArrow(null);
       if (edited === session) {
-        showToast(t('train.scoring.endFull'));
-        return;
+        return false;
       }
       sessions.saveSession(edited);
       const { total, maxTotal } = computeTotals(edited);
       AccessibilityInfo.announceForAccessibility(
         t('archery.totalOutOf', { total, maximum: maxTotal }),
       );
+      return true;
     },
-    [sessions, sessionId, selectedIndex, showToast, t],
+    [sessions, sessionId, selectedIndex, t],
+  );
+
+  // Stable between arrows, so that the memoized Keypad does not render again.
+  const enterArrow = useCallback(
+    (arrow: Arrow) => {
+      if (!enterArrows([arrow])) {
+        showToast(t('train.scoring.endFull'));
+      }
+    },
+    [enterArrows, showToast, t],
   );
 
   return {
     selectedIndex,
     selectArrow,
     enterArrow,
+    enterArrows,
     undoLastArrow() {
       selectArrow(null);
       sessions.editSession(sessionId, undoArrow);

@@ -7,6 +7,7 @@ import { Toast } from '../components/Toast';
 import { AccountContext, useUser } from '../hooks/useAccount';
 import { useAppStores, usePreference } from '../hooks/useAppStores';
 import { useBackgroundSync } from '../hooks/useBackgroundSync';
+import { useLockScreenCounter } from '../hooks/useLockScreenCounter';
 import { ThemeContext, THEMES } from '../theme';
 import { ProfileSetupScreen } from './account/ProfileSetupScreen';
 import { SignInScreen } from './account/SignInScreen';
@@ -15,6 +16,7 @@ import { Navigator } from './Navigator';
 function SignedInApp(): ReactElement {
   const { user } = useUser();
   useBackgroundSync();
+  useLockScreenCounter();
   return user.isProfileComplete ? <Navigator /> : <ProfileSetupScreen />;
 }
 

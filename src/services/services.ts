@@ -1,12 +1,16 @@
 import { createContext, useContext, type ComponentType } from 'react';
 import type { Billing } from './billing';
+import type { Clock } from './clock';
 import type { DatePickerProps } from './datePicker';
 import type { Connectivity, Device, Geolocation } from './device';
 import type { Dialogs } from './dialogs';
 import type { Files } from './files';
+import type { LockScreenCounter } from './lockScreenCounter';
 import type { MediaPicker } from './mediaPicker';
+import type { Notifier } from './notifier';
 import type { Permissions } from './permissions';
 import type { SignIn } from './signIn';
+import type { Speech } from './speech';
 import type { KeyValueStorage, TokenStore } from './storage';
 
 /** Everything platform-specific. An entry point passes one implementation to App. */
@@ -23,6 +27,10 @@ export interface Services {
   files: Files;
   dialogs: Dialogs;
   billing: Billing;
+  clock: Clock;
+  notifier: Notifier;
+  lockScreenCounter: LockScreenCounter;
+  speech: Speech;
   DatePicker: ComponentType<DatePickerProps>;
 }
 

@@ -10,6 +10,7 @@ import { SyncScheduler } from '../sync/syncLoop';
 import type { AccountCore } from './accountCore';
 import { readActiveSessionId } from './activeSession';
 import { openEquipmentStore, type EquipmentState } from './equipmentStore';
+import { openCounterStore, type CounterState } from './counterStore';
 import { createQueryClient } from './queryClient';
 import { createUserStore, type UserState } from './userStore';
 
@@ -24,6 +25,7 @@ export interface Account extends AccountCore {
   userStore: StoreApi<UserState>;
   sessions: SessionRepository;
   equipmentStore: StoreApi<EquipmentState>;
+  counter: StoreApi<CounterState>;
   /** The session that was on the Scoring screen when the process last ended. */
   interruptedSessionId: string | null;
 }
@@ -98,6 +100,7 @@ export async function openAccount({
     userStore: createUserStore(core, user),
     sessions: startSessionSync(core, services),
     equipmentStore: await openEquipmentStore(core),
+    counter: await openCounterStore(core, user.id),
     interruptedSessionId: await readActiveSessionId(database),
   };
 }

@@ -4,6 +4,7 @@ import { createI18n } from '../i18n/i18n';
 import type { Services } from '../services/services';
 import { createAuthStore, type AuthState } from './authStore';
 import { openPreferencesStore, type Preferences } from './preferencesStore';
+import { openTimerStore, type TimerStoreState } from './timerStore';
 
 interface ToastState {
   /** An object, so that the same text shown twice is a change. */
@@ -17,6 +18,7 @@ export interface AppStores {
   i18n: I18n;
   preferences: StoreApi<Preferences>;
   auth: StoreApi<AuthState>;
+  timer: StoreApi<TimerStoreState>;
   toast: StoreApi<ToastState>;
 }
 
@@ -34,6 +36,7 @@ export async function openAppStores(services: Services): Promise<AppStores> {
     }
   });
 
+  const timer = await openTimerStore(services, i18n.t);
   const toast = createStore<ToastState>(() => ({ current: null, hostIds: [] }));
-  return { i18n, preferences, auth, toast };
+  return { i18n, preferences, auth, timer, toast };
 }

@@ -13,6 +13,7 @@ export interface Preferences {
   appearance: (typeof APPEARANCES)[number];
   language: Language;
   inputMode: (typeof INPUT_MODES)[number];
+  hasCounterNotification: boolean;
   requestedPermissions: PermissionName[];
 }
 
@@ -25,6 +26,7 @@ export async function openPreferencesStore(
         appearance: 'dark',
         language: selectLanguage(services.device.getLanguageTags()),
         inputMode: 'target',
+        hasCounterNotification: false,
         requestedPermissions: [],
       }),
       {

@@ -3,11 +3,15 @@ import { Plus, Tally5, Timer } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTodayArrowCount } from '../../hooks/useCounter';
+import { useShootSec } from '../../hooks/useTimer';
 import { TrainTile } from './TrainTile';
 
 export function TrainTiles(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const shootSec = useShootSec();
+  const todayArrowCount = useTodayArrowCount();
   return (
     <View style={styles.tiles}>
       <TrainTile
@@ -18,11 +22,13 @@ export function TrainTiles(): ReactElement {
       <TrainTile
         icon={Timer}
         title={t('train.timer')}
+        subtitle={t('timer.seconds', { value: shootSec })}
         onPress={() => navigation.navigate('Timer')}
       />
       <TrainTile
         icon={Tally5}
         title={t('train.counter')}
+        subtitle={t('counter.todayShort', { total: todayArrowCount })}
         onPress={() => navigation.navigate('Counter')}
       />
     </View>

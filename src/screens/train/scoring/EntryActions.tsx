@@ -4,31 +4,43 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
+import { PermissionBanner } from '../../../components/PermissionBanner';
 import { Row } from '../../../components/Row';
+import { useVoiceEntry } from '../../../hooks/useVoiceEntry';
+import { VoiceButton } from '../voice/VoiceButton';
 import type { EntryProps } from './ArrowInput';
 
-export function EntryActions({ openEnd, entry }: EntryProps): ReactElement {
+export function EntryActions({
+  session,
+  openEnd,
+  entry,
+}: EntryProps): ReactElement {
   const { t } = useTranslation();
+  const voice = useVoiceEntry(session.id, openEnd, entry.enterArrows);
   return (
-    <Row>
-      <IconButton
-        variant="filled"
-        icon={Undo2}
-        label={t('train.scoring.undo')}
-        disabled={openEnd.end.arrows.length === 0}
-        onPress={entry.undoLastArrow}
-      />
-      <Button
-        label={t(
-          openEnd.end.isSighter
-            ? 'train.scoring.confirmSighters'
-            : 'train.scoring.confirmEnd',
-        )}
-        disabled={!openEnd.canConfirm}
-        onPress={entry.confirmOpenEnd}
-        style={styles.confirm}
-      />
-    </Row>
+    <>
+      {voice.isMicDenied && <PermissionBanner name="mic" />}
+      <Row>
+        <IconButton
+          variant="filled"
+          icon={Undo2}
+          label={t('train.scoring.undo')}
+          disabled={openEnd.end.arrows.length === 0}
+          onPress={entry.undoLastArrow}
+        />
+        <VoiceButton voice={voice} />
+        <Button
+          label={t(
+            openEnd.end.isSighter
+              ? 'train.scoring.confirmSighters'
+              : 'train.scoring.confirmEnd',
+          )}
+          disabled={!openEnd.canConfirm}
+          onPress={entry.confirmOpenEnd}
+          style={styles.confirm}
+        />
+      </Row>
+    </>
   );
 }
 

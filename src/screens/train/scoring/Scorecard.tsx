@@ -23,6 +23,7 @@ import {
   getSessionTitle,
   joinDetails,
 } from '../../../i18n/archeryLabels';
+import { TimerButton } from '../timer/TimerButton';
 import { ArrowInput } from './ArrowInput';
 import { ConfirmedEnds } from './ConfirmedEnds';
 import { EntryActions } from './EntryActions';
@@ -66,11 +67,14 @@ export function Scorecard({ session }: { session: Session }): ReactElement {
       title={getSessionTitle(t, session)}
       subtitle={getProgressLabel(t, session, openEnd)}
       actions={
-        <ScoringMenu
-          session={session}
-          openEnd={openEnd}
-          onFinish={finish.requestFinish}
-        />
+        <>
+          <TimerButton />
+          <ScoringMenu
+            session={session}
+            openEnd={openEnd}
+            onFinish={finish.requestFinish}
+          />
+        </>
       }
       isScrollable={false}
       footer={

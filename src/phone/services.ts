@@ -1,0 +1,35 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { settings } from '../../app.json';
+import type { Services } from '../services/services';
+import { billing } from './billing';
+import { DatePicker } from './DatePicker';
+import { connectivity, device, geolocation } from './device';
+import { dialogs } from './dialogs';
+import { files } from './files';
+import { lockScreenCounter } from './lockScreenCounter';
+import { mediaPicker } from './mediaPicker';
+import { clock, notifier } from './notifier';
+import { permissions } from './permissions';
+import { signIn } from './signIn';
+import { speech } from './speech';
+import { tokenStore } from './tokenStore';
+
+export const phoneServices: Services = {
+  apiUrl: settings.apiUrl,
+  openStorage: createAsyncStorage,
+  tokenStore,
+  signIn,
+  device,
+  connectivity,
+  geolocation,
+  permissions,
+  mediaPicker,
+  files,
+  dialogs,
+  DatePicker,
+  clock,
+  notifier,
+  lockScreenCounter,
+  speech,
+  billing,
+};

@@ -1,0 +1,42 @@
+import { AudioLines, Mic } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+import { Touchable } from '../../../components/Touchable';
+import type { VoiceEntry } from '../../../hooks/useVoiceEntry';
+import { PAINTS, RADII } from '../../../theme';
+
+export function VoiceButton({ voice }: { voice: VoiceEntry }): ReactElement {
+  const { t } = useTranslation();
+  if (!voice.isListening) {
+    return (
+      <IconButton
+        variant="filled"
+        icon={Mic}
+        label={t('voice.start')}
+        onPress={voice.toggleListening}
+      />
+    );
+  }
+  return (
+    <Touchable
+      aria-label={t('voice.stop')}
+      onPress={voice.toggleListening}
+      style={styles.listening}
+    >
+      <AudioLines size={22} color={PAINTS.red.text} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  listening: {
+    width: 50,
+    height: 50,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.control,
+    backgroundColor: PAINTS.red.fill,
+  },
+});
