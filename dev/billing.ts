@@ -22,6 +22,7 @@ const DAY_MS = 86_400_000;
 export function createTestReceipt(plan: ProPlan, userId: string): Receipt {
   const purchaseDate = Date.now();
   const token = JSON.stringify({
+    environment: 'Development',
     originalTransactionId: userId,
     productId: PRO_PRODUCT_IDS[plan],
     appAccountToken: userId,
