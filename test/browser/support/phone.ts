@@ -29,6 +29,8 @@ export class Phone {
       viewport: { width: 390, height: 844 },
       locale: 'en-GB',
       timezoneId: 'Europe/London',
+      // Chromium does not count a page that was launched in airplane mode as loopback.
+      permissions: ['local-network-access'],
       ...options,
     });
     await context.addInitScript(
