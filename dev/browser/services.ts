@@ -10,6 +10,7 @@ import { lockScreenCounter } from './lockScreenCounter';
 import { mediaPicker } from './mediaPicker';
 import { clock, notifier } from './notifier';
 import { permissions } from './permissions';
+import { printer } from './printer';
 import { speech } from './speech';
 
 /** Defined by dev/start.ts, or by a browser test. */
@@ -26,6 +27,7 @@ export const browserServices: Services = {
   permissions,
   mediaPicker,
   files,
+  printer,
   dialogs,
   billing: createStandInBilling(createAsyncStorage('test-store'), dialogs),
   clock,

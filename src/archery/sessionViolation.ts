@@ -2,7 +2,7 @@ import type { Face } from './face';
 import { faceByCode, isFaceCode } from './faces';
 import { isRoundCode } from './rounds';
 import { findScoreKey } from './scoring';
-import type { Arrow, End, Session, Stage } from './session';
+import type { Arrow, DeclaredScore, End, Session, Stage } from './session';
 import { countPlannedArrows, getPlannedMaxTotal } from './stages';
 
 export interface SessionViolation {
@@ -128,6 +128,22 @@ export function findEndViolation(
   );
 }
 
+/** The fields of `score` that are higher than `stages` allow. */
+export function listDeclaredScoreExcesses(
+  score: DeclaredScore,
+  stages: readonly Stage[],
+): { name: keyof DeclaredScore; maximum: number }[] {
+  const arrowCount = countPlannedArrows(stages);
+  const maxHitCount = score.hitCount ?? arrowCount;
+  const limits = [
+    { name: 'total', maximum: getPlannedMaxTotal(stages) },
+    { name: 'hitCount', maximum: arrowCount },
+    { name: 'goldCount', maximum: maxHitCount },
+    { name: 'xCount', maximum: maxHitCount },
+  ] as const;
+  return limits.filter(({ name, maximum }) => (score[name] ?? 0) > maximum);
+}
+
 function findDeclaredScoreViolation({
   declaredScore,
   stages,
@@ -141,24 +157,13 @@ function findDeclaredScoreViolation({
     };
   }
   if (stages.length === 0) return null;
-  const arrowCount = countPlannedArrows(stages);
-  const maxHitCount = declaredScore.hitCount ?? arrowCount;
-  const limits = [
-    ['total', getPlannedMaxTotal(stages)],
-    ['hitCount', arrowCount],
-    ['goldCount', maxHitCount],
-    ['xCount', maxHitCount],
-  ] as const;
-  for (const [name, maximum] of limits) {
-    const value = declaredScore[name];
-    if (value !== null && value > maximum) {
-      return {
-        field: `declaredScore.${name}`,
-        message: `${name} ${value} exceeds the maximum of ${maximum}`,
-      };
-    }
-  }
-  return null;
+  const [excess] = listDeclaredScoreExcesses(declaredScore, stages);
+  if (!excess) return null;
+  const { name, maximum } = excess;
+  return {
+    field: `declaredScore.${name}`,
+    message: `${name} ${declaredScore[name]} exceeds the maximum of ${maximum}`,
+  };
 }
 
 /**

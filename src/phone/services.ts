@@ -10,6 +10,7 @@ import { lockScreenCounter } from './lockScreenCounter';
 import { mediaPicker } from './mediaPicker';
 import { clock, notifier } from './notifier';
 import { permissions } from './permissions';
+import { printer } from './printer';
 import { signIn } from './signIn';
 import { speech } from './speech';
 import { tokenStore } from './tokenStore';
@@ -25,6 +26,7 @@ export const phoneServices: Services = {
   permissions,
   mediaPicker,
   files,
+  printer,
   dialogs,
   DatePicker,
   clock,

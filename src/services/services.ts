@@ -9,6 +9,7 @@ import type { LockScreenCounter } from './lockScreenCounter';
 import type { MediaPicker } from './mediaPicker';
 import type { Notifier } from './notifier';
 import type { Permissions } from './permissions';
+import type { Printer } from './printer';
 import type { SignIn } from './signIn';
 import type { Speech } from './speech';
 import type { KeyValueStorage, TokenStore } from './storage';
@@ -25,6 +26,7 @@ export interface Services {
   permissions: Permissions;
   mediaPicker: MediaPicker;
   files: Files;
+  printer: Printer;
   dialogs: Dialogs;
   billing: Billing;
   clock: Clock;

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import type { ApiClient } from '../api/apiClient';
 import { isPermanentError, type ApiError } from '../api/apiError';
+import type { Session } from '../archery/session';
 import {
   conflictResponseSchema,
   deleteSession,
@@ -10,6 +11,7 @@ import {
   type WriteMetadata,
   type WriteResult,
 } from '../contract/sessions';
+import { sessionSchema } from '../contract/sessionSchema';
 import { PULL_CURSOR_ID } from './sessionRecords';
 import type { SessionRepository } from './sessionRepository';
 
@@ -65,16 +67,35 @@ async function recordAcknowledgment(
   }
 }
 
-function recordRefusal(
-  { records }: SessionRepository,
-  id: string,
+/** Parsing puts both sessions' keys in the schema's order. */
+function isSameSession(first: Session | null, second: Session | null): boolean {
+  const [firstJson, secondJson] = [first, second].map(session =>
+    JSON.stringify(sessionSchema.nullable().safeParse(session).data),
+  );
+  return firstJson === secondJson;
+}
+
+async function recordRefusal(
+  repository: SessionRepository,
+  {
+    id,
+    writeId,
+    session,
+  }: { id: string; writeId: string; session: Session | null },
   error: ApiError,
-): void {
-  const conflict = conflictResponseSchema.safeParse(error.responseBody);
-  if (conflict.success) {
-    records.conflicts.set(id, conflict.data.current);
+): Promise<void> {
+  const remote = conflictResponseSchema.safeParse(error.responseBody).data
+    ?.current;
+  if (!remote) {
+    repository.records.rejections.set(id, error.detail);
+  } else if (isSameSession(remote.session, session)) {
+    // A restore before the first pull, or one file imported on two devices, leaves nothing to choose.
+    await recordAcknowledgment(repository, id, writeId, {
+      updatedAt: remote.updatedAt,
+      newerVersion: null,
+    });
   } else {
-    records.rejections.set(id, error.detail);
+    repository.records.conflicts.set(id, remote);
   }
 }
 
@@ -117,7 +138,11 @@ async function pushSession(
     if (!isPermanentError(error)) {
       throw error;
     }
-    recordRefusal(repository, id, error);
+    await recordRefusal(
+      repository,
+      { id, writeId: write.writeId, session },
+      error,
+    );
   } finally {
     repository.store.setState({ pushingId: null });
     repository.notifyChange();

@@ -19,10 +19,10 @@ interface Props {
   onChange(roundCode: string): void;
 }
 
-function createRoundOption(
+export function createRoundOption(
   t: TFunction,
   round: Round,
-  section: string,
+  section?: string,
 ): PickerOption<string> {
   return {
     value: round.code,
