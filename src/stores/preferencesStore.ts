@@ -15,6 +15,8 @@ export interface Preferences {
   inputMode: (typeof INPUT_MODES)[number];
   hasCounterNotification: boolean;
   requestedPermissions: PermissionName[];
+  /** The club that the Club tab shows to a member of several. */
+  selectedClubId: string | null;
 }
 
 export async function openPreferencesStore(
@@ -28,6 +30,7 @@ export async function openPreferencesStore(
         inputMode: 'target',
         hasCounterNotification: false,
         requestedPermissions: [],
+        selectedClubId: null,
       }),
       {
         name: 'preferences',
