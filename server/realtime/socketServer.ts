@@ -33,6 +33,8 @@ export async function createSocketServer(
   }
   const pool = createPool(databaseUrl, ADAPTER_POOL_SIZE, logError);
   releaseDroppedClients(pool);
+  // With one idle connection, the first to be acquired is always the adapter's listener.
+  await pool.query('select 1');
   const io = new SocketServer(app.server, {
     adapter: createAdapter(pool, { errorHandler: logError }),
     // HTTP long-polling would require sticky sessions across processes.

@@ -261,6 +261,16 @@ describe("another user's session", () => {
     expect(await listChanges()).toMatchObject([{ session }]);
   });
 
+  test('cannot be claimed by a concurrent creation', async () => {
+    const input = buildPutInput(buildPracticeSession());
+
+    const responses = await Promise.all(
+      [archer, stranger].map(client => client.send(putSession, input)),
+    );
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 403]);
+  });
+
   test('reads like an unknown id', async () => {
     const known = await stranger.send(getSession, {
       params: { id: session.id },
