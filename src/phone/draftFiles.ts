@@ -41,7 +41,9 @@ export const draftFiles: DraftFiles = {
   },
   async createUploadBody(uri, mimeType) {
     const body = new FormData();
-    body.append('file', { uri, type: mimeType, name: 'upload' });
+    // React Native's FormData takes a file reference, which the DOM's typings do not allow.
+    const file = { uri, type: mimeType, name: 'upload' };
+    body.append('file', file as unknown as Blob);
     return body;
   },
 };

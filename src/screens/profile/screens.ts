@@ -1,1 +1,3 @@
-export const profileScreens = {};
+import { PersonScreen } from './PersonScreen';
+
+export const profileScreens = { Person: PersonScreen };
