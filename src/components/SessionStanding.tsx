@@ -13,7 +13,7 @@ import { roundByCode } from '../archery/rounds';
 import type { SessionSummary } from '../archery/sessionSummary';
 import { useUser } from '../hooks/useAccount';
 import { useFormat } from '../hooks/useFormat';
-import { usePersonalBestIds } from '../hooks/usePersonalBests';
+import { usePersonalBestIds } from '../hooks/stats/usePersonalBests';
 import { useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';

@@ -7,6 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 
@@ -20,16 +21,21 @@ const BENEFITS = [
 export function ProBenefits(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card style={styles.card}>
-      {BENEFITS.map(({ name, icon }) => (
-        <ListRow
-          key={name}
-          icon={icon}
-          title={t(`pro.benefits.${name}.title`)}
-          subtitle={t(`pro.benefits.${name}.detail`)}
-        />
-      ))}
-    </Card>
+    <>
+      <Card style={styles.card}>
+        {BENEFITS.map(({ name, icon }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(`pro.benefits.${name}.title`)}
+            subtitle={t(`pro.benefits.${name}.detail`)}
+          />
+        ))}
+      </Card>
+      <AppText variant="caption" tone="muted">
+        {t('pro.terms')}
+      </AppText>
+    </>
   );
 }
 

@@ -1,8 +1,52 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { CalendarRange, ListOrdered, Trophy } from 'lucide-react-native';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { LoadingState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Columns } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import type { StatisticsPeriod } from '../../hooks/stats/statisticsPeriod';
+import { useStatistics } from '../../hooks/stats/useStatistics';
+import { PeriodPicker } from './PeriodPicker';
+import { PeriodReport } from './PeriodReport';
 
 export function StatsScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.Stats')}>{null}</Screen>;
+  const navigation = useNavigation();
+  const [period, setPeriod] = useState<StatisticsPeriod>('quarter');
+  const report = useStatistics(period);
+
+  return (
+    <Screen
+      title={t('common.tabs.Stats')}
+      actions={
+        report && (
+          <IconButton
+            icon={CalendarRange}
+            label={t('stats.chooseDates')}
+            onPress={() => setPeriod(report.range)}
+          />
+        )
+      }
+    >
+      <Columns>
+        <Button
+          variant="secondary"
+          icon={Trophy}
+          label={t('stats.bests.title')}
+          onPress={() => navigation.navigate('PersonalBests')}
+        />
+        <Button
+          variant="secondary"
+          icon={ListOrdered}
+          label={t('stats.rankings.title')}
+          onPress={() => navigation.navigate('Rankings')}
+        />
+      </Columns>
+      <PeriodPicker period={period} onChange={setPeriod} />
+      {report ? <PeriodReport report={report} /> : <LoadingState />}
+    </Screen>
+  );
 }

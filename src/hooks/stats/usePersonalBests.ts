@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import type { RoundStatistics } from '../archery/periodStatistics';
-import type { SessionRepository } from '../sync/sessionRepository';
-import { useSessionQuery } from './useSessionQuery';
+import type { RoundStatistics } from '../../archery/periodStatistics';
+import type { SessionRepository } from '../../sync/sessionRepository';
+import { useSessionQuery } from '../useSessionQuery';
 
 async function readPersonalBests({
   index,
