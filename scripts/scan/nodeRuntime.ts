@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import sharp from 'sharp';
-import { MAX_PHOTO_SIDE } from '../../src/scan/bitmap';
+import { MAX_PHOTO_PIXEL_COUNT, MAX_PHOTO_SIDE } from '../../src/scan/bitmap';
 import { createModelRunner } from '../../src/scan/modelRunner';
 import {
   MODEL_FILE_NAMES,
@@ -12,7 +12,11 @@ import {
 const MODEL_DIRECTORY = path.join(__dirname, '../../assets/models');
 
 async function decodePhoto(filePath: string): Promise<PixelSource> {
-  const image = sharp(filePath, { autoOrient: true, failOn: 'error' });
+  const image = sharp(filePath, {
+    autoOrient: true,
+    failOn: 'error',
+    limitInputPixels: MAX_PHOTO_PIXEL_COUNT,
+  });
   const { width, height } = (await image.metadata()).autoOrient;
   const { data, info } = await image
     .resize(MAX_PHOTO_SIDE, MAX_PHOTO_SIDE, {

@@ -7,6 +7,8 @@ export interface ScaledPhoto extends Size {
 
 /** Photos are reduced to this many pixels on their longer side before they are read. */
 export const MAX_PHOTO_SIDE = 2048;
+/** A larger photo is refused before it is decoded. Phone cameras reach 200 million. */
+export const MAX_PHOTO_PIXEL_COUNT = 210_000_000;
 
 export function scaleSize({ width, height }: Size, scale: number): Size {
   return {

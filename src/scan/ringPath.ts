@@ -16,18 +16,21 @@ function listVertices(shape: Shape): Point[] {
   });
 }
 
-/** SVG path data, in photo pixels, of the scoring lines of every fitted spot. */
-export function createRingPath(face: Face, fits: SpotFit[]): string {
+/** The scoring lines of every fitted spot, as closed polygons in photo pixels. */
+export function listRingOutlines(face: Face, fits: SpotFit[]): Point[][] {
   const outlines = face.zones.flatMap(zone => zone.shapes.map(listVertices));
-  return fits
-    .flatMap(fit =>
-      outlines.map(vertices =>
-        vertices.map(vertex => convertToPhotoPixel(fit, vertex)),
-      ),
-    )
-    .map(
-      pixels =>
-        `M${pixels.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}Z`,
-    )
+  return fits.flatMap(fit =>
+    outlines.map(vertices =>
+      vertices.map(vertex => convertToPhotoPixel(fit, vertex)),
+    ),
+  );
+}
+
+/** The same lines as SVG path data. */
+export function createRingPath(face: Face, fits: SpotFit[]): string {
+  const formatPixel = ({ x, y }: Point): string =>
+    `${x.toFixed(1)} ${y.toFixed(1)}`;
+  return listRingOutlines(face, fits)
+    .map(pixels => `M${pixels.map(formatPixel).join('L')}Z`)
     .join('');
 }

@@ -1,0 +1,10 @@
+channels:
+  - conda-forge
+dependencies:
+  - python=3.12
+  - pytorch-cpu=2.10
+  - onnx=1.21
+  - py-opencv=4.13
+  - numpy=2.5
+  - ruff=0.16
+  - mypy=1.20
