@@ -1,0 +1,115 @@
+import { sumBy } from '../arithmetic';
+import { groupEndsByTarget, type TargetGroup } from '../groups';
+import { computeMean } from '../sampleStatistics';
+import type { Session } from '../session';
+import { isCourseSession } from '../sessionProgress';
+import { summarizeSession, type SessionSummary } from '../sessionSummary';
+import { hasTrueScale } from '../targets';
+import { findInconsistencies } from './consistencyFindings';
+import type { Finding } from './finding';
+import { findDrift, findOffCenter, findSpread } from './groupFindings';
+import {
+  findTrend,
+  findVolumeJump,
+  HISTORY_SESSION_COUNT,
+  isComparableSession,
+  MIN_ARROW_COUNT,
+} from './historyFindings';
+import { createTargetSample, type TargetSample } from './targetSample';
+
+export interface ArcherHistory {
+  /** Sessions before the reviewed one, newest first. Those that are not comparable are ignored. */
+  earlierSessions: SessionSummary[];
+  /** Arrows in each seven days, starting with those that end on the session's date. */
+  weeklyArrowCounts: number[];
+}
+
+export interface Review {
+  /** What the session's arrows allowed: every test, those on ring values, or none. */
+  basis: 'positions' | 'values' | 'tooFewArrows' | 'course';
+  /** Most costly first. */
+  findings: Finding[];
+  /** Null without a comparable earlier session. */
+  comparison: {
+    average: number;
+    usualAverage: number;
+    sessionCount: number;
+  } | null;
+}
+
+const MAX_FINDING_COUNT = 3;
+/** A fault that costs less rounds to no points. */
+const MIN_POINTS_LOST = 0.5;
+/** As many as a target round has. Each one more divides the significance levels and multiplies the resamples. */
+const MAX_TARGET_COUNT = 4;
+
+function countArrows({ ends }: TargetGroup): number {
+  return sumBy(ends, end => end.arrows.length);
+}
+
+/** On a course the distance, slope and light change at each target, so its ends are not samples of one group. */
+function createSamples(session: Session): TargetSample[] {
+  if (isCourseSession(session)) return [];
+  const groups = groupEndsByTarget(session)
+    .filter(group => countArrows(group) >= MIN_ARROW_COUNT)
+    .sort((first, second) => countArrows(second) - countArrows(first))
+    .slice(0, MAX_TARGET_COUNT);
+  return groups.map(group =>
+    createTargetSample(session, group, 1 / groups.length),
+  );
+}
+
+function hasUsablePositions({ positions, face }: TargetSample): boolean {
+  return positions.length >= MIN_ARROW_COUNT && hasTrueScale(face);
+}
+
+function findTargetFaults(sample: TargetSample): Finding[] {
+  const groupFindings = hasUsablePositions(sample)
+    ? [findOffCenter(sample), findSpread(sample), findDrift(sample)]
+    : [];
+  return [...groupFindings, ...findInconsistencies(sample)]
+    .filter(finding => finding !== null)
+    .filter(finding => finding.pointsLost >= MIN_POINTS_LOST)
+    .map(finding => ({ ...finding, target: sample.target }));
+}
+
+function getBasis(session: Session, samples: TargetSample[]): Review['basis'] {
+  if (isCourseSession(session)) return 'course';
+  if (samples.length === 0) return 'tooFewArrows';
+  return samples.some(hasUsablePositions) ? 'positions' : 'values';
+}
+
+export function reviewSession(
+  session: Session,
+  history: ArcherHistory,
+): Review {
+  const samples = createSamples(session);
+  const summary = summarizeSession(session);
+  const average = summary.average ?? 0;
+  const earlierAverages = history.earlierSessions
+    .filter(earlier => isComparableSession(summary, earlier))
+    .slice(0, HISTORY_SESSION_COUNT)
+    .map(earlier => earlier.total / earlier.arrowCount)
+    .reverse();
+  const findings = [
+    ...samples.flatMap(findTargetFaults),
+    findVolumeJump(history.weeklyArrowCounts),
+    findTrend([...earlierAverages, average], summary.arrowCount),
+  ];
+
+  return {
+    basis: getBasis(session, samples),
+    findings: findings
+      .filter(finding => finding !== null)
+      .sort((first, second) => second.pointsLost - first.pointsLost)
+      .slice(0, MAX_FINDING_COUNT),
+    comparison:
+      earlierAverages.length > 0
+        ? {
+            average,
+            usualAverage: computeMean(earlierAverages),
+            sessionCount: earlierAverages.length,
+          }
+        : null,
+  };
+}
