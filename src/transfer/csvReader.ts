@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { normalizeText } from '../contract/searchText';
 import { FileFormatError } from './fileFormatError';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -16,10 +17,9 @@ export interface CsvRow {
   endOffset: number;
 }
 
-export interface CsvTable<Header> {
+export interface CsvTable<Header> extends Dialect {
   header: Header;
   headerRow: CsvRow;
-  delimiter: string;
   /** The rows below the header that are not blank. Parsed lazily; iterate once. */
   rows: Iterable<CsvRow>;
 }
@@ -49,6 +49,15 @@ function parseChunk(chunk: string, dialect: Dialect): ParsedRow[] {
       }),
   });
   return rows;
+}
+
+/** The trimmed cells of one line; none if it leaves a quote unclosed. */
+export function parseCsvLine(line: string, delimiter: string): string[] {
+  const [row] = parseChunk(line.replace(/\r$/, ''), {
+    delimiter,
+    newline: '\n',
+  });
+  return row && !row.hasUnclosedQuote ? row.cells : [];
 }
 
 /** The complete rows that start at `offset`: at least one, and about a chunk of them. */
@@ -105,20 +114,17 @@ export function readCsvTable<Header>(
   let endOffset = 0;
   for (const [lineIndex, line] of lines.entries()) {
     endOffset += line.length + newline.length;
-    const candidates = DELIMITERS.map(delimiter => {
-      const [row] = parseChunk(line.replace(/\r$/, ''), {
-        delimiter,
-        newline,
-      });
-      return { delimiter, cells: row?.cells ?? [] };
-    }).sort((first, second) => second.cells.length - first.cells.length);
+    const candidates = DELIMITERS.map(delimiter => ({
+      delimiter,
+      cells: parseCsvLine(line, delimiter),
+    })).sort((first, second) => second.cells.length - first.cells.length);
     for (const { delimiter, cells } of candidates) {
       const header = parseHeader(cells);
       if (header !== null) {
         assertDecodedAsUtf8(text, newline);
         const headerRow = { lineNumber: lineIndex + 1, cells, endOffset };
         const rows = readRows(text, headerRow, { delimiter, newline });
-        return { header, headerRow, delimiter, rows };
+        return { header, headerRow, delimiter, newline, rows };
       }
     }
   }
@@ -130,18 +136,14 @@ function assertDecodedAsUtf8(text: string, newline: string): void {
   const offset = text.indexOf('\uFFFD');
   if (offset >= 0) {
     const lineNumber = text.slice(0, offset).split(newline).length;
-    throw new FileFormatError('notUtf8', { lineNumber });
+    const problem = offset === text.length - 1 ? 'cutOff' : 'notUtf8';
+    throw new FileFormatError(problem, { lineNumber });
   }
 }
 
 /** Lowercase, without accents, spaces or punctuation, so that "Bow style" matches "BOW_STYLE". */
 export function normalizeName(name: string): string {
-  return name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replaceAll('ı', 'i')
-    .replace(/[^\p{L}\p{N}]/gu, '');
+  return normalizeText(name).replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 /** The index of the header cell that matches the earliest of `names`, or null. */
