@@ -57,6 +57,7 @@ export const PAINTS: Record<PaintColor, { fill: string; text: string }> = {
 export const MARK_COLORS = {
   arrowMark: '#FF6600',
   arrowMarkEdge: '#FFFFFF',
+  fittedRing: '#00E676',
   groupCenter: '#00E676',
   heat: '#5B12C9',
 } as const;

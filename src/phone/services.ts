@@ -10,6 +10,7 @@ import { lockScreenCounter } from './lockScreenCounter';
 import { mediaPicker } from './mediaPicker';
 import { clock, notifier } from './notifier';
 import { permissions } from './permissions';
+import { scanRuntime } from './scan';
 import { printer } from './printer';
 import { signIn } from './signIn';
 import { speech } from './speech';
@@ -25,6 +26,7 @@ export const phoneServices: Services = {
   geolocation,
   permissions,
   mediaPicker,
+  scanRuntime,
   files,
   printer,
   dialogs,

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import type { Face, ScoreKey } from '../../archery/face';
 import type { Point } from '../../archery/session';
-import { createThemedStyles } from '../../theme';
 import { ArrowMarks } from './ArrowMarks';
 import {
   createFaceProjection,
@@ -11,11 +9,7 @@ import {
   type FaceProjection,
 } from './faceProjection';
 import { FaceSvg } from './FaceSvg';
-import { ScoreDisc } from './ScoreDisc';
-
-const DIAMETER = 132;
-const ZOOM = 3;
-const THUMB_CLEARANCE = 48;
+import { Lens, LENS_DIAMETER, LENS_ZOOM } from './Lens';
 
 interface Props {
   face: Face;
@@ -37,61 +31,30 @@ export function Magnifier({
   projection,
   viewWidth,
 }: Props): ReactElement {
-  const styles = useStyles();
-  const touchPoint = projection.toViewPoint(sheetPoint);
   const visibleBounds = createSquareBounds(
     sheetPoint,
-    DIAMETER / 2 / (projection.scale * ZOOM),
+    LENS_DIAMETER / 2 / (projection.scale * LENS_ZOOM),
   );
   const zoomedProjection = createFaceProjection(
     visibleBounds,
-    { width: DIAMETER, height: DIAMETER },
+    { width: LENS_DIAMETER, height: LENS_DIAMETER },
     0,
   );
-  const position = {
-    left: Math.min(
-      Math.max(touchPoint.x - DIAMETER / 2, 0),
-      viewWidth - DIAMETER,
-    ),
-    top: touchPoint.y - THUMB_CLEARANCE - DIAMETER,
-  };
 
   return (
-    <View testID="magnifier" style={[styles.magnifier, position]}>
-      <View style={styles.lens}>
-        <Svg width={DIAMETER} height={DIAMETER}>
-          <FaceSvg face={face} projection={zoomedProjection} lineWidth={1} />
-          <ArrowMarks
-            marks={[sheetPoint]}
-            projection={zoomedProjection}
-            shaftRadius={shaftRadius}
-          />
-        </Svg>
-      </View>
-      <View style={styles.outline} />
-      <View style={styles.score}>
-        <ScoreDisc scoreKey={scoreKey} size={40} />
-      </View>
-    </View>
+    <Lens
+      touchPoint={projection.toViewPoint(sheetPoint)}
+      viewWidth={viewWidth}
+      scoreKey={scoreKey}
+    >
+      <Svg width={LENS_DIAMETER} height={LENS_DIAMETER}>
+        <FaceSvg face={face} projection={zoomedProjection} lineWidth={1} />
+        <ArrowMarks
+          marks={[sheetPoint]}
+          projection={zoomedProjection}
+          shaftRadius={shaftRadius}
+        />
+      </Svg>
+    </Lens>
   );
 }
-
-const useStyles = createThemedStyles(colors =>
-  StyleSheet.create({
-    magnifier: { position: 'absolute', pointerEvents: 'none' },
-    lens: {
-      borderRadius: DIAMETER / 2,
-      overflow: 'hidden',
-      backgroundColor: colors.surface,
-    },
-    outline: {
-      position: 'absolute',
-      width: DIAMETER,
-      height: DIAMETER,
-      borderRadius: DIAMETER / 2,
-      borderWidth: 3,
-      borderColor: colors.action,
-    },
-    score: { position: 'absolute', top: -6, right: -6 },
-  }),
-);
