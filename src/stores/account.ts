@@ -9,9 +9,14 @@ import { syncSessions } from '../sync/sessionSync';
 import { SyncScheduler } from '../sync/syncLoop';
 import type { AccountCore } from './accountCore';
 import { readActiveSessionId } from './activeSession';
+import { DraftQueue } from './draftQueue';
 import { openEquipmentStore, type EquipmentState } from './equipmentStore';
 import { openCounterStore, type CounterState } from './counterStore';
 import { createQueryClient } from './queryClient';
+import {
+  openSeenStoriesStore,
+  type SeenStoriesState,
+} from './seenStoriesStore';
 import { createUserStore, type UserState } from './userStore';
 
 const SESSION_POLL_INTERVAL_MS = 20_000;
@@ -26,6 +31,8 @@ export interface Account extends AccountCore {
   sessions: SessionRepository;
   equipmentStore: StoreApi<EquipmentState>;
   counter: StoreApi<CounterState>;
+  drafts: DraftQueue;
+  seenStoriesStore: StoreApi<SeenStoriesState>;
   /** The session that was on the Scoring screen when the process last ended. */
   interruptedSessionId: string | null;
 }
@@ -92,15 +99,18 @@ export async function openAccount({
     ),
   };
   startOutboxSync(core);
+  const sessions = startSessionSync(core, services);
 
   return {
     ...core,
     userId: user.id,
     token,
     userStore: createUserStore(core, user),
-    sessions: startSessionSync(core, services),
+    sessions,
     equipmentStore: await openEquipmentStore(core),
     counter: await openCounterStore(core, user.id),
+    drafts: await DraftQueue.open(core, sessions, services.draftFiles),
+    seenStoriesStore: await openSeenStoriesStore(database),
     interruptedSessionId: await readActiveSessionId(database),
   };
 }
