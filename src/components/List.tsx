@@ -1,5 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_PADDING } from '../theme';
 import { ListSeparator } from './ListRow';
@@ -8,6 +12,7 @@ export interface ListProps<Item> extends Omit<
   FlashListProps<Item>,
   'ListHeaderComponent' | 'ListEmptyComponent'
 > {
+  ref?: Ref<FlashListRef<Item>>;
   /** Scrolls with the items. */
   header?: ReactNode;
   emptyState?: ReactElement;
