@@ -9,10 +9,19 @@ from torch.nn import functional
 
 from tasks import TASKS
 
+PAPER_LEVEL = 220
+MAX_GAIN = 3
+
 
 def convert_bitmap(bitmap: Tensor) -> Tensor:
     """Convert RGBA bytes (height, width, 4) to a batch of one RGB image."""
     return bitmap.permute(2, 0, 1)[None, :3].float()
+
+
+def brighten_view(view: Tensor) -> Tensor:
+    """Raise a dim view until its brightest patch is about as bright as paper in good light."""
+    brightest = functional.avg_pool2d(view, 16).max()
+    return view * (PAPER_LEVEL / brightest.clamp(PAPER_LEVEL / MAX_GAIN, PAPER_LEVEL))
 
 
 class LocatorGraph(nn.Module):
@@ -42,6 +51,7 @@ class DetectorGraph(nn.Module):
         points = coefficients[:, 0] * columns + (coefficients[:, 1] * rows + coefficients[:, 2])
         grid = (points[:2] / points[2:]).permute(1, 2, 0)[None]
         view = functional.grid_sample(convert_bitmap(bitmap), grid, align_corners=False)
+        view = brighten_view(view)
         # Averaging over a half turn evens out the errors of one orientation.
         upright, turned = self.network(torch.cat([view, view.flip(2, 3)]))[0].sigmoid().unbind()
         density: Tensor = (upright[0] + turned[0].flip(0, 1)) / 2
