@@ -14,7 +14,10 @@ const MIN_HANDICAP = -100;
 const MAX_HANDICAP = 300;
 
 /** The radial standard deviation of an archer of `handicapValue` at `distance`. */
-function computeDeviation(handicapValue: number, distance: number): number {
+export function computeDeviation(
+  handicapValue: number,
+  distance: number,
+): number {
   const angle =
     0.0005 * 1.035 ** (handicapValue + 6) * Math.exp(0.00365 * distance);
   return distance * angle;

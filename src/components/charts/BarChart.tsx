@@ -102,7 +102,7 @@ function Bars({
             {(secondaryValue === 0 || value > secondaryValue) && (
               <RoundedRect
                 {...getBarRect(index, value - secondaryValue)}
-                color={color ?? colors.action}
+                color={value === 0 ? colors.divider : (color ?? colors.action)}
               />
             )}
             {color && (

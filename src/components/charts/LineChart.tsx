@@ -18,7 +18,7 @@ const AXIS_GAP = 10;
 const POINT_RADIUS = 3;
 
 interface Props {
-  /** At least one, in ascending `x`. */
+  /** At least two, in ascending `x`. */
   points: readonly Point[];
   /** Decimals of the value axis. */
   fractionDigits: number;
@@ -34,8 +34,7 @@ interface Props {
 /** The position of `value` between the extremes of `values`, from 0 to 1. */
 function getFraction(value: number, values: readonly number[]): number {
   const minimum = Math.min(...values);
-  const span = Math.max(...values) - minimum;
-  return span === 0 ? 0.5 : (value - minimum) / span;
+  return (value - minimum) / (Math.max(...values) - minimum);
 }
 
 function Plot({
@@ -116,22 +115,9 @@ function Plot({
           textAlign="right"
         />
       ))}
-      {points.length === 1 ? (
-        <ChartLabel text={startLabel} {...bottomLabelPosition} />
-      ) : (
-        <>
-          <ChartLabel
-            text={startLabel}
-            {...bottomLabelPosition}
-            textAlign="left"
-          />
-          <ChartLabel
-            text={endLabel}
-            {...bottomLabelPosition}
-            textAlign="right"
-          />
-        </>
-      )}
+
+      <ChartLabel text={startLabel} {...bottomLabelPosition} textAlign="left" />
+      <ChartLabel text={endLabel} {...bottomLabelPosition} textAlign="right" />
     </>
   );
 }

@@ -12,7 +12,11 @@ const PRESET_DAY_COUNTS = { month: 30, quarter: 90, year: 365 };
 const MAX_DAILY_DAY_COUNT = 184;
 const MAX_MONTHLY_DAY_COUNT = 4 * 365;
 
-/** `activeDates` includes the first and last date with any arrows. */
+function getFirstDate(dayCount: number, lastDate: string): string {
+  return toCalendarDate(subDays(parseISO(lastDate), dayCount - 1));
+}
+
+/** `activeDates` includes the first and last date with any arrows. A preset omits the empty months before them. */
 export function resolveDateRange(
   period: StatisticsPeriod,
   today: string,
@@ -21,20 +25,22 @@ export function resolveDateRange(
   if (typeof period === 'object') {
     return period;
   }
+  const historyStart = activeDates.reduce(
+    (first, date) => (date < first ? date : first),
+    getFirstDate(PRESET_DAY_COUNTS.month, today),
+  );
   if (period === 'all') {
-    return {
-      firstDate: activeDates.reduce(
-        (first, date) => (date < first ? date : first),
-        today,
-      ),
-      lastDate: activeDates.reduce(
-        (last, date) => (date > last ? date : last),
-        today,
-      ),
-    };
+    const lastDate = activeDates.reduce(
+      (last, date) => (date > last ? date : last),
+      today,
+    );
+    return { firstDate: historyStart, lastDate };
   }
-  const firstDay = subDays(parseISO(today), PRESET_DAY_COUNTS[period] - 1);
-  return { firstDate: toCalendarDate(firstDay), lastDate: today };
+  const presetStart = getFirstDate(PRESET_DAY_COUNTS[period], today);
+  return {
+    firstDate: presetStart > historyStart ? presetStart : historyStart,
+    lastDate: today,
+  };
 }
 
 export function countDays({ firstDate, lastDate }: DateRange): number {

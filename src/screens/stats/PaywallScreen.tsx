@@ -9,7 +9,7 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -92,10 +92,10 @@ function ProActiveScreen({ expiresAt }: { expiresAt: string }): ReactElement {
       title={t('pro.title')}
       footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
     >
-      <EmptyState
+      <ListRow
         icon={BadgeCheck}
         title={t('pro.active')}
-        message={t('pro.paidUntil', { date: formatDate(expiresAt) })}
+        subtitle={t('pro.paidUntil', { date: formatDate(expiresAt) })}
       />
       <ProBenefits />
     </Screen>

@@ -35,15 +35,17 @@ function PersonalBestRow({
   const classCode =
     category &&
     classification(round, best.total, getCategory(bowType, category));
+  const details = joinDetails(
+    formatRelativeDay(best.shotDate),
+    handicapValue !== null &&
+      t('stats.bests.handicap', { value: handicapValue }),
+  );
   return (
     <ListRow
       title={round.name}
-      subtitle={joinDetails(
-        formatRelativeDay(best.shotDate),
-        handicapValue !== null &&
-          t('stats.bests.handicap', { value: handicapValue }),
-        classCode && t(`stats.classes.${classCode}`),
-      )}
+      subtitle={
+        classCode ? `${details}\n${t(`stats.classes.${classCode}`)}` : details
+      }
       leading={<FaceIcon faceCode={getStage(round, 0).faceCode} />}
       trailing={<AppText variant="figure">{best.total}</AppText>}
       onPress={() =>

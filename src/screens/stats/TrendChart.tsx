@@ -2,6 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PeriodStatistics } from '../../archery/periodStatistics';
+import { AppText } from '../../components/AppText';
 import { LineChart } from '../../components/charts/LineChart';
 import { Figure } from '../../components/Figure';
 import type { StatisticsReport } from '../../hooks/stats/statisticsReport';
@@ -54,20 +55,26 @@ export function TrendChart({
           alignment="flex-end"
         />
       </ChartHeading>
-      <LineChart
-        points={points}
-        fractionDigits={fractionDigits}
-        startLabel={firstDate}
-        endLabel={lastDate}
-        isInverted={isLowerBetter}
-        accessibilityLabel={t('stats.trendSummary', {
-          title,
-          firstDate,
-          firstValue: formatNumber(first.y, fractionDigits),
-          lastDate,
-          lastValue: formatNumber(last.y, fractionDigits),
-        })}
-      />
+      {points.length === 1 ? (
+        <AppText variant="caption" tone="muted">
+          {t('stats.noTrend')}
+        </AppText>
+      ) : (
+        <LineChart
+          points={points}
+          fractionDigits={fractionDigits}
+          startLabel={firstDate}
+          endLabel={lastDate}
+          isInverted={isLowerBetter}
+          accessibilityLabel={t('stats.trendSummary', {
+            title,
+            firstDate,
+            firstValue: formatNumber(first.y, fractionDigits),
+            lastDate,
+            lastValue: formatNumber(last.y, fractionDigits),
+          })}
+        />
+      )}
     </>
   );
 }
