@@ -41,7 +41,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
       trustedProxies: variables.TRUSTED_PROXIES,
       log: { level: variables.LOG_LEVEL },
       identityProviders: createIdentityProviders(environment, now),
-      billing: createBillingOptions(environment),
+      billing: createBillingOptions(environment, now),
       now,
     },
   };

@@ -1,9 +1,10 @@
 import type { DevServer } from '../server/startDevServer';
 import { seedCounter } from './counter';
 import { createDemoAccounts } from './demoAccounts';
+import { seedProAthlete } from './pro';
 import { seedSessions } from './sessions';
 
-const SEED_STEPS = [seedSessions, seedCounter];
+const SEED_STEPS = [seedSessions, seedProAthlete, seedCounter];
 
 /** Fills an empty database through the server's own routes; leaves any other unchanged. */
 export async function seedDemoData(server: DevServer): Promise<void> {

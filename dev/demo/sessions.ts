@@ -1,5 +1,9 @@
 import { subDays } from 'date-fns/subDays';
+import { faceByCode } from '../../src/archery/faces';
+import { computeDeviation } from '../../src/archery/handicap';
+import { roundByCode } from '../../src/archery/rounds';
 import type { BowType } from '../../src/archery/session';
+import { convertToMeters, getStage } from '../../src/archery/stages';
 import type { Demo, DemoAccount } from './demoAccounts';
 import { simulateSession } from './simulateSession';
 
@@ -9,14 +13,23 @@ const ROUND_CODES: Record<BowType, string[]> = {
   barebow: ['portsmouth', 'wa720_50_b', 'wa18'],
   traditional: ['portsmouth', 'national', 'worcester'],
 };
-const SPREADS: Record<BowType, number> = {
-  recurve: 0.14,
-  compound: 0.08,
-  barebow: 0.23,
-  traditional: 0.32,
+const HANDICAPS: Record<BowType, number> = {
+  recurve: 25,
+  compound: 17,
+  barebow: 48,
+  traditional: 58,
 };
 const DAYS_BETWEEN_SESSIONS = 4;
-const DAILY_IMPROVEMENT = 0.0025;
+const DAILY_IMPROVEMENT = 0.06;
+
+/** In face units on each axis, at the round's middle distance. */
+function computeSpread(roundCode: string, handicap: number): number {
+  const round = roundByCode(roundCode);
+  const stage = getStage(round, Math.floor(round.stages.length / 2));
+  const distance = convertToMeters(stage.distance ?? 0, stage.unit);
+  const deviationCm = 100 * computeDeviation(handicap, distance);
+  return deviationCm / Math.SQRT2 / faceByCode(stage.faceCode).radiusCm;
+}
 
 async function seedHistory(
   account: DemoAccount,
@@ -31,14 +44,16 @@ async function seedHistory(
   for (const [sessionIndex, roundCode] of roundCodes.entries()) {
     const daysAgo =
       1 + sessionIndex * DAYS_BETWEEN_SESSIONS + (accountIndex % 3);
-    const skillFactor = 1 + 0.2 * Math.sin(accountIndex * 2);
+    const handicap =
+      HANDICAPS[bowType] +
+      5 * Math.sin(accountIndex * 2) +
+      daysAgo * DAILY_IMPROVEMENT;
     await account.saveSession(
       simulateSession({
         roundCode,
         bowType,
         date: subDays(new Date(), daysAgo),
-        spread:
-          SPREADS[bowType] * skillFactor * (1 + daysAgo * DAILY_IMPROVEMENT),
+        spread: computeSpread(roundCode, handicap),
         // The latest session is off center, so that sight advice has something to say.
         offset: sessionIndex === 0 ? { x: -0.09, y: -0.05 } : undefined,
         seed: (accountIndex + 1) * 7919 + sessionIndex * 104_729,

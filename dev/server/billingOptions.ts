@@ -22,7 +22,3 @@ export const devBillingOptions: BillingOptions = {
     verifyNotification: decodeUnsignedTransaction,
   },
 };
-
-export const createDevBillingOptions: (
-  now: () => Date,
-) => BillingOptions = () => devBillingOptions;

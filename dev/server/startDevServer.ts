@@ -6,7 +6,7 @@ import {
   type ServerOptions,
 } from '../../server/createServer';
 import type { Database } from '../../server/database/tables';
-import { createDevBillingOptions } from './billingOptions';
+import { devBillingOptions } from './billingOptions';
 import { devIdentityProviders } from './identityProviders';
 
 const PREFLIGHT_CACHE_SECONDS = 7200;
@@ -44,7 +44,7 @@ export async function startDevServer({
 }: DevServerOptions): Promise<DevServer> {
   const server = await createServer({
     identityProviders: devIdentityProviders,
-    billing: createDevBillingOptions(now),
+    billing: devBillingOptions,
     log: { level: 'error' },
     configureApp: registerCors,
     now,

@@ -63,7 +63,7 @@ const playSchema = z.object({
 /** Creates the stores whose variables are set. */
 export function createBillingOptions(
   environment: NodeJS.ProcessEnv,
-  now: () => Date = () => new Date(),
+  now: () => Date,
 ): BillingOptions {
   const appStore = parseOptionalEnvironment(appStoreSchema, environment);
   const play = parseOptionalEnvironment(playSchema, environment);

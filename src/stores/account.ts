@@ -12,6 +12,7 @@ import { readActiveSessionId } from './activeSession';
 import { DraftQueue } from './draftQueue';
 import { openEquipmentStore, type EquipmentState } from './equipmentStore';
 import { openCounterStore, type CounterState } from './counterStore';
+import { startPurchaseSync } from './purchases';
 import { createQueryClient } from './queryClient';
 import {
   openSeenStoriesStore,
@@ -99,13 +100,15 @@ export async function openAccount({
     ),
   };
   startOutboxSync(core);
+  const userStore = createUserStore(core, user);
+  startPurchaseSync(core, userStore, services.billing);
   const sessions = startSessionSync(core, services);
 
   return {
     ...core,
     userId: user.id,
     token,
-    userStore: createUserStore(core, user),
+    userStore,
     sessions,
     equipmentStore: await openEquipmentStore(core),
     counter: await openCounterStore(core, user.id),

@@ -11,6 +11,7 @@ import { usePreference } from '../../hooks/useAppStores';
 import { useSignOut } from '../../hooks/useSignOut';
 import { useSyncCounts } from '../../hooks/useSyncCounts';
 import { APPEARANCES } from '../../stores/preferencesStore';
+import { CategoryRow, ProRow } from '../stats/SettingsRows';
 import { LanguageField } from './LanguageField';
 
 export function SettingsScreen(): ReactElement {
@@ -29,6 +30,8 @@ export function SettingsScreen(): ReactElement {
         subtitle={user.displayName}
         onPress={() => navigation.navigate('EditProfile')}
       />
+      <CategoryRow />
+      <ProRow />
       <ChipGroup
         label={t('account.appearance')}
         layout="equal"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SessionSummary } from '../../archery/sessionSummary';
+import { PersonalBestIcon } from '../../components/PersonalBestIcon';
 import { SessionRow } from '../../components/scoring/SessionRow';
 import { useOpenSession } from '../../hooks/useOpenSession';
 import { joinDetails } from '../../i18n/archeryLabels';
@@ -8,8 +9,10 @@ import { SyncIndicator } from './SyncIndicator';
 
 export function OwnSessionRow({
   summary,
+  isPersonalBest,
 }: {
   summary: SessionSummary;
+  isPersonalBest?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const openSession = useOpenSession();
@@ -20,7 +23,12 @@ export function OwnSessionRow({
         summary.guestName,
         summary.finishedAt === null && t('train.inProgress'),
       )}
-      indicators={<SyncIndicator sessionId={summary.id} />}
+      indicators={
+        <>
+          <SyncIndicator sessionId={summary.id} />
+          {isPersonalBest && <PersonalBestIcon />}
+        </>
+      }
       onPress={() => openSession(summary)}
     />
   );

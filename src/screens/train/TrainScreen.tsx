@@ -10,6 +10,7 @@ import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
+import { usePersonalBestIds } from '../../hooks/stats/usePersonalBests';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormat } from '../../hooks/useFormat';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -43,6 +44,7 @@ export function TrainScreen(): ReactElement {
   const { formatMonth } = useFormat();
   const { scheduler } = useAccount();
   const { summaries, loadMore } = useSessionList();
+  const personalBestIds = usePersonalBestIds();
   const refreshProps = usePullToRefresh(() => scheduler.runAll());
   const inProgress = summaries?.find(
     summary => summary.finishedAt === null && summary.origin === 'scored',
@@ -92,7 +94,10 @@ export function TrainScreen(): ReactElement {
               {(!previous || getSectionTitle(previous) !== sectionTitle) && (
                 <SectionTitle title={sectionTitle} isInList />
               )}
-              <OwnSessionRow summary={item} />
+              <OwnSessionRow
+                summary={item}
+                isPersonalBest={personalBestIds.has(item.id)}
+              />
             </>
           );
         }}

@@ -3,7 +3,9 @@ import { Plus, Tally5, Timer } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FREE_SESSIONS_PER_MONTH } from '../../archery/freeTier';
 import { useTodayArrowCount } from '../../hooks/useCounter';
+import { useFreeSessionsLeft } from '../../hooks/useFreeSessionsLeft';
 import { useShootSec } from '../../hooks/useTimer';
 import { TrainTile } from './TrainTile';
 
@@ -12,11 +14,20 @@ export function TrainTiles(): ReactElement {
   const navigation = useNavigation();
   const shootSec = useShootSec();
   const todayArrowCount = useTodayArrowCount();
+  const sessionsLeft = useFreeSessionsLeft();
   return (
     <View style={styles.tiles}>
       <TrainTile
         icon={Plus}
         title={t('train.newSession')}
+        subtitle={
+          typeof sessionsLeft === 'number'
+            ? t('pro.sessionsLeft', {
+                remaining: sessionsLeft,
+                limit: FREE_SESSIONS_PER_MONTH,
+              })
+            : sessionsLeft && t('pro.unlimited')
+        }
         onPress={() => navigation.navigate('NewSession')}
       />
       <TrainTile

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SessionSummary } from '../../../archery/sessionSummary';
@@ -9,6 +10,7 @@ import { LoadingState } from '../../../components/EmptyState';
 import { RoundField } from '../../../components/scoring/RoundField';
 import { Screen } from '../../../components/Screen';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { useFreeSessionsLeft } from '../../../hooks/useFreeSessionsLeft';
 import { useNewSession } from '../../../hooks/useNewSession';
 import { useRecentSessions } from '../../../hooks/useRecentSessions';
 import { PracticeStages } from './PracticeStages';
@@ -22,6 +24,8 @@ function NewSessionForm({
   recentSessions: SessionSummary[];
 }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sessionsLeft = useFreeSessionsLeft();
   const { form, startSession } = useNewSession(recentSessions);
   const values = form.watch();
 
@@ -31,8 +35,14 @@ function NewSessionForm({
       footer={
         <Button
           label={t('train.setup.start')}
-          disabled={form.formState.isSubmitSuccessful}
-          onPress={startSession}
+          disabled={
+            sessionsLeft === undefined || form.formState.isSubmitSuccessful
+          }
+          onPress={
+            sessionsLeft === 0
+              ? () => navigation.navigate('Paywall')
+              : startSession
+          }
         />
       }
     >
