@@ -7,6 +7,7 @@ import { IconButton } from '../../../components/IconButton';
 import { PermissionBanner } from '../../../components/PermissionBanner';
 import { Row } from '../../../components/Row';
 import { useVoiceEntry } from '../../../hooks/useVoiceEntry';
+import { ScanButton } from '../scan/ScanButton';
 import { VoiceButton } from '../voice/VoiceButton';
 import type { EntryProps } from './ArrowInput';
 
@@ -29,6 +30,10 @@ export function EntryActions({
           onPress={entry.undoLastArrow}
         />
         <VoiceButton voice={voice} />
+        <ScanButton
+          sessionId={session.id}
+          isEndFull={openEnd.remainingArrowCount === 0}
+        />
         <Button
           label={t(
             openEnd.end.isSighter
