@@ -3,8 +3,13 @@ import { hasSight } from './equipment';
 import { faceByCode } from './faces';
 import { fitGroup } from './groupModel';
 import { findGroupOffset } from './groupOffset';
-import { hasPosition, MIN_GROUP_ARROW_COUNT } from './groups';
+import {
+  groupEndsByTarget,
+  hasPosition,
+  MIN_GROUP_ARROW_COUNT,
+} from './groups';
 import type { BowType, End, Point, Session } from './session';
+import { getOpenEnd } from './sessionProgress';
 import { convertToMeters, countStageArrows, getStage } from './stages';
 import {
   getStageTarget,
@@ -37,13 +42,31 @@ export type SightAdvice =
   | { verdict: 'unknownScale' | 'tooFewArrows' | 'leave'; arrowCount: number }
   | SightCorrection;
 
+export interface TargetAdvice {
+  target: Target;
+  advice: SightAdvice;
+}
+
 const TYPICAL_EYE_TO_SIGHT_CM = { recurve: 90, compound: 80 };
 const MM_PER_CM = 10;
 const CM_PER_METER = 100;
 
-/** Records that the archer moved the sight or the aim after the latest arrow. */
-export function recordSightMove(session: Session): Session {
-  const latestEnd = session.ends.filter(end => end.arrows.length > 0).at(-1);
+export function isCorrection(advice: SightAdvice): advice is SightCorrection {
+  return advice.verdict === 'moveSight' || advice.verdict === 'moveAim';
+}
+
+/** The ends with an arrow at `target`, sighters included. */
+function selectTargetEnds(session: Session, target: Target): End[] {
+  return session.ends.filter(
+    end =>
+      end.arrows.length > 0 &&
+      isSameTarget(getStageTarget(getStage(session, end.stageIndex)), target),
+  );
+}
+
+/** Records that the archer moved the sight or the aim after the latest end at `target`. */
+export function recordSightMove(session: Session, target: Target): Session {
+  const latestEnd = selectTargetEnds(session, target).at(-1);
   const ends = session.ends.map(end =>
     end === latestEnd ? { ...end, isSightMovedAfter: true } : end,
   );
@@ -62,11 +85,7 @@ export function splitAtSightMoves(ends: readonly End[]): End[][] {
 
 /** Archers adjust between sighters, so only the latest end of them counts, and only until a scoring arrow. */
 function selectCurrentPositions(session: Session, target: Target): Point[] {
-  const targetEnds = session.ends.filter(
-    end =>
-      end.arrows.length > 0 &&
-      isSameTarget(getStageTarget(getStage(session, end.stageIndex)), target),
-  );
+  const targetEnds = selectTargetEnds(session, target);
   const currentEnds = splitAtSightMoves(targetEnds).at(-1) ?? [];
   const scoringEnds = currentEnds.filter(end => !end.isSighter);
   const countedEnds =
@@ -124,4 +143,19 @@ export function adviseSight(
     pointsToGain: offset.pointsPerArrow * plannedArrowCount,
     plannedArrowCount,
   };
+}
+
+/** Advice for the target being shot, or, once no end is open, for each target of the session. */
+export function listSightAdvice(
+  session: Session,
+  eyeToSightCm: number | null,
+): TargetAdvice[] {
+  const openEnd = getOpenEnd(session);
+  const targets = openEnd
+    ? [getStageTarget(openEnd.stage)]
+    : groupEndsByTarget(session).map(({ ends, ...target }) => target);
+  return targets.map(target => ({
+    target,
+    advice: adviseSight(session, target, eyeToSightCm),
+  }));
 }

@@ -7,11 +7,13 @@ import {
   type SightMark,
 } from './equipment';
 import { computeDotProduct } from './sampleStatistics';
-import { DISTANCE_UNITS, type DistanceUnit } from './session';
+import { DISTANCE_UNITS, type DistanceUnit, type Stage } from './session';
 
 export interface ResolvedSightMark extends SightMark {
   isEstimate: boolean;
 }
+
+export const READING_DECIMALS = 2;
 
 type Term = (meters: number) => number;
 
@@ -99,6 +101,19 @@ export function resolveSightMark(
     reading: evaluateFit(marks, terms, meters),
     isEstimate: true,
   };
+}
+
+/** A mark for each distance of `stage`, which has several on a walk-up; null unless all have one. */
+export function resolveStageSightMarks(
+  marks: readonly SightMark[],
+  { distance, unit, walkUpDistances }: Stage,
+): ResolvedSightMark[] | null {
+  if (distance === null) return null;
+  const resolvedMarks = Array.from(
+    new Set(walkUpDistances ?? [distance]),
+    pegDistance => resolveSightMark(marks, { distance: pegDistance, unit }),
+  );
+  return resolvedMarks.every(mark => mark !== null) ? resolvedMarks : null;
 }
 
 /** The saved marks, and estimates for the usual distances in their units, shortest first. */

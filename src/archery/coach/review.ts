@@ -24,17 +24,20 @@ export interface ArcherHistory {
   weeklyArrowCounts: number[];
 }
 
+/** This session's arrow average, and the mean of `sessionCount` comparable sessions before it. */
+export interface Comparison {
+  average: number;
+  usualAverage: number;
+  sessionCount: number;
+}
+
 export interface Review {
   /** What the session's arrows allowed: every test, those on ring values, or none. */
   basis: 'positions' | 'values' | 'tooFewArrows' | 'course';
   /** Most costly first. */
   findings: Finding[];
   /** Null without a comparable earlier session. */
-  comparison: {
-    average: number;
-    usualAverage: number;
-    sessionCount: number;
-  } | null;
+  comparison: Comparison | null;
 }
 
 const MAX_FINDING_COUNT = 3;
