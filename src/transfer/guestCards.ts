@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { matchesRound } from '../archery/roundDetection';
 import { getRoundStages, roundByCode, ROUNDS } from '../archery/rounds';
 import { BOW_TYPES, type Session } from '../archery/session';
-import { createSession, setSighter } from '../archery/sessionEditing';
+import { createSession } from '../archery/sessionEditing';
 import { getOpenEnd, isCourseSession } from '../archery/sessionProgress';
 import { sessionSchema } from '../contract/sessionSchema';
 import { isRoundVariant, selectRoundForBow } from './roundNames';
@@ -48,7 +48,7 @@ export function createGuestCard(
   guest: GuestSetup,
   id: string,
 ): Session {
-  const card = createSession({
+  return createSession({
     ...planGuestCard(host, guest),
     id,
     origin: 'guest',
@@ -57,7 +57,6 @@ export function createGuestCard(
     shotDate: host.shotDate,
     startedAt: host.startedAt,
   });
-  return setSighter(card, host.ends[0]?.isSighter ?? false);
 }
 
 /** The host's card, then the guests' in the order of their time-ordered ids. */

@@ -16,17 +16,14 @@ interface Props {
   onSelect(sessionId: string): void;
 }
 
-/** Whose card is on show, with every archer's total. Nothing for an archer alone. */
+/** Whose card is on show, with every archer's total. */
 export function ArcherTabs({
   cards,
   selectedId,
   onSelect,
-}: Props): ReactElement | null {
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (cards.length < 2) {
-    return null;
-  }
   return (
     <Row role="tablist" style={styles.tabs}>
       {cards.map(card => {
@@ -41,6 +38,7 @@ export function ArcherTabs({
             key={card.id}
             role="tab"
             aria-selected={isSelected}
+            disabled={card.finishedAt !== null}
             onPress={() => onSelect(card.id)}
             style={[styles.tab, isSelected && styles.selected]}
           >
