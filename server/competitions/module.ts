@@ -1,3 +1,24 @@
 import type { ServerModule } from '../serverModule';
+import { bracketRoutes } from './bracketRoutes';
+import { cardEvents, cardRoutes } from './cardRoutes';
+import { competitionRoutes } from './competitionRoutes';
+import { entryRoutes } from './entryRoutes';
+import { matchRoutes } from './matchRoutes';
+import { publishCardsJob } from './publishCards';
+import { joinRoomEvent, startEvictionChecks } from './room';
 
-export const competitionsModule: ServerModule = {};
+export const competitionsModule: ServerModule = {
+  routes: [
+    ...competitionRoutes,
+    ...entryRoutes,
+    ...cardRoutes,
+    ...bracketRoutes,
+    ...matchRoutes,
+  ],
+  socketEvents: [joinRoomEvent, ...cardEvents],
+  jobs: [publishCardsJob],
+  async configureApp(app, context) {
+    const evictionTimer = startEvictionChecks(context);
+    app.addHook('onClose', async () => clearInterval(evictionTimer));
+  },
+};
