@@ -5,6 +5,7 @@ const APP_ESM_PACKAGES = [
   '@shopify',
   'd3-[^/]*',
   'internmap',
+  'lucide-react-native',
   'react-error-boundary',
   'standard-navigation',
   'uuid',
@@ -22,7 +23,8 @@ module.exports = {
       displayName: 'react-native',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/src/__tests__/**/*.test.tsx'],
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+      setupFiles: ['<rootDir>/test/reactNativeSetup.ts'],
       transformIgnorePatterns: ignoreAllExcept(APP_ESM_PACKAGES),
     },
     {

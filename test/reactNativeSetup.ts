@@ -1,0 +1,4 @@
+import '@shopify/react-native-skia/jestSetup';
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default);
