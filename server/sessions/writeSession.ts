@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Session } from '../../src/archery/session';
 import type { WriteMetadata, WriteResult } from '../../src/contract/sessions';
+import { enforceOfficialCard } from '../competitions/officialSession';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/tables';
 import { getRemoteSession } from './changes';
@@ -72,9 +73,14 @@ async function attemptWrite(
     };
   }
 
-  const content = session && {
-    session,
-    columns: deriveSessionColumns(session),
+  const origins = [session?.origin, stored?.columns?.origin];
+  const document =
+    session && origins.includes('competition')
+      ? await enforceOfficialCard(context.db, userId, session)
+      : session;
+  const content = document && {
+    session: document,
+    columns: deriveSessionColumns(document),
   };
   const previous = getSessionResult(stored?.columns ?? null);
   const current = getSessionResult(content?.columns ?? null);
