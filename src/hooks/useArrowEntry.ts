@@ -1,9 +1,10 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import type { Arrow } from '../archery/session';
+import type { Arrow, Session } from '../archery/session';
 import {
   addArrows,
+  chooseTarget,
   confirmEnd,
   replaceArrow,
   undoArrow,
@@ -21,17 +22,25 @@ export interface ArrowEntry {
   enterArrows(arrows: Arrow[]): boolean;
   undoLastArrow(): void;
   confirmOpenEnd(): void;
+  /** Moves the open end to another target of a course. */
+  chooseStage(stageIndex: number): void;
 }
 
-export function useArrowEntry(sessionId: string): ArrowEntry {
+/** Where a card is kept. `getSession` returns the newest version, so that rapid taps never overwrite each other. */
+export interface CardStorage {
+  getSession(): Session | null | undefined;
+  saveSession(session: Session): void;
+}
+
+/** `storage` must be stable between arrows. */
+export function useCardEntry(storage: CardStorage): ArrowEntry {
   const { t } = useTranslation();
-  const { sessions } = useAccount();
   const { showToast } = useToast();
   const [selectedIndex, selectArrow] = useState<number | null>(null);
 
   const enterArrows = useCallback(
     (arrows: Arrow[]) => {
-      const session = sessions.getLoadedSession(sessionId);
+      const session = storage.getSession();
       if (!session) {
         return false;
       }
@@ -44,14 +53,14 @@ export function useArrowEntry(sessionId: string): ArrowEntry {
       if (edited === session) {
         return false;
       }
-      sessions.saveSession(edited);
+      storage.saveSession(edited);
       const { total, maxTotal } = computeTotals(edited);
       AccessibilityInfo.announceForAccessibility(
         t('archery.totalOutOf', { total, maximum: maxTotal }),
       );
       return true;
     },
-    [sessions, sessionId, selectedIndex, t],
+    [storage, selectedIndex, t],
   );
 
   // Stable between arrows, so that the memoized Keypad does not render again.
@@ -64,18 +73,35 @@ export function useArrowEntry(sessionId: string): ArrowEntry {
     [enterArrows, showToast, t],
   );
 
+  function editSession(edit: (session: Session) => Session): void {
+    selectArrow(null);
+    const session = storage.getSession();
+    const edited = session && edit(session);
+    if (edited && edited !== session) {
+      storage.saveSession(edited);
+    }
+  }
+
   return {
     selectedIndex,
     selectArrow,
     enterArrow,
     enterArrows,
-    undoLastArrow() {
-      selectArrow(null);
-      sessions.editSession(sessionId, undoArrow);
-    },
-    confirmOpenEnd() {
-      selectArrow(null);
-      sessions.editSession(sessionId, confirmEnd);
-    },
+    undoLastArrow: () => editSession(undoArrow),
+    confirmOpenEnd: () => editSession(confirmEnd),
+    chooseStage: stageIndex =>
+      editSession(session => chooseTarget(session, stageIndex)),
   };
+}
+
+export function useArrowEntry(sessionId: string): ArrowEntry {
+  const { sessions } = useAccount();
+  const storage = useMemo<CardStorage>(
+    () => ({
+      getSession: () => sessions.getLoadedSession(sessionId),
+      saveSession: session => sessions.saveSession(session),
+    }),
+    [sessions, sessionId],
+  );
+  return useCardEntry(storage);
 }

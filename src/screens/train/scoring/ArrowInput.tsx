@@ -34,7 +34,11 @@ export function ArrowInput({
   return (
     <>
       {isCourseSession(session) && session.stages.length > 1 && (
-        <CourseTargetField session={session} stageIndex={end.stageIndex} />
+        <CourseTargetField
+          session={session}
+          stageIndex={end.stageIndex}
+          onChange={entry.chooseStage}
+        />
       )}
       <ChipGroup
         label={t('train.scoring.inputMode')}

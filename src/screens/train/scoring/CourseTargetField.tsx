@@ -1,24 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Session } from '../../../archery/session';
-import { chooseTarget } from '../../../archery/sessionEditing';
 import { getRemainingStages } from '../../../archery/sessionProgress';
 import { SelectField } from '../../../components/SelectField';
-import { useAccount } from '../../../hooks/useAccount';
 import { getTargetLabel } from '../../../i18n/archeryLabels';
 
 interface Props {
   session: Session;
   stageIndex: number;
+  onChange(stageIndex: number): void;
 }
 
 /** Every course orders its targets differently, so the archer picks the one at this peg. */
 export function CourseTargetField({
   session,
   stageIndex,
+  onChange,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { sessions } = useAccount();
   const options = getRemainingStages(session).map(remaining => ({
     value: remaining.stageIndex,
     label: getTargetLabel(t, remaining.stage),
@@ -31,11 +30,7 @@ export function CourseTargetField({
       label={t('train.scoring.chooseTarget')}
       options={options}
       value={stageIndex}
-      onChange={chosenIndex =>
-        sessions.editSession(session.id, current =>
-          chooseTarget(current, chosenIndex),
-        )
-      }
+      onChange={onChange}
     />
   );
 }
