@@ -7,7 +7,7 @@ create table club_assignments (
   kind text not null check (kind in ('arrowCount', 'roundScore')),
   target integer not null,
   round_code text,
-  -- round_code and the other rounds of its event, such as the same round on a triple face.
+  -- round_code and the other rounds of its event, such as the same round on a smaller face.
   counted_round_codes text[] not null,
   note text not null,
   starts_at timestamptz not null,

@@ -40,17 +40,24 @@ function hasNoConflict(first: Identity, second: Identity): boolean {
 
 /** Tests of whether two namesakes are one person, from the strongest evidence to the weakest. */
 const MATCH_RULES: ((first: Identity, second: Identity) => boolean)[] = [
-  (first, second) => isShared(first.membershipNumber, second.membershipNumber),
-  (first, second) =>
-    first.membershipNumber === second.membershipNumber &&
-    isShared(first.email, second.email),
-  (first, second) =>
-    hasNoConflict(first, second) && isShared(first.email, second.email),
   (first, second) =>
     first.membershipNumber === second.membershipNumber &&
     first.email === second.email,
+  (first, second) => isShared(first.membershipNumber, second.membershipNumber),
+  (first, second) =>
+    hasNoConflict(first, second) && isShared(first.email, second.email),
   hasNoConflict,
 ];
+
+/** Pairs of index and identity, sorted so that the order of a file's rows cannot change the matching. */
+function listIdentities(people: Person[]): [number, Identity][] {
+  return [...people.map(getIdentity).entries()].sort(
+    ([, first], [, second]) =>
+      first.membershipNumber.localeCompare(second.membershipNumber) ||
+      first.email.localeCompare(second.email) ||
+      first.teamName.localeCompare(second.teamName),
+  );
+}
 
 /**
  * Returns the indexes of the `people` who are not among `members`. Each member matches one person
@@ -58,12 +65,12 @@ const MATCH_RULES: ((first: Identity, second: Identity) => boolean)[] = [
  */
 export function findNewPeople(people: Person[], members: Person[]): number[] {
   const unmatchedMembersByName = new Map<string, Identity[]>();
-  for (const identity of members.map(getIdentity)) {
+  for (const [, identity] of listIdentities(members)) {
     const namesakes = unmatchedMembersByName.get(identity.name) ?? [];
     namesakes.push(identity);
     unmatchedMembersByName.set(identity.name, namesakes);
   }
-  const unmatchedPeople = new Map(people.map(getIdentity).entries());
+  const unmatchedPeople = new Map(listIdentities(people));
 
   function removeMatches(isMatch: (typeof MATCH_RULES)[number]): void {
     for (const [personIndex, person] of unmatchedPeople) {

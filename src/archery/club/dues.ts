@@ -55,7 +55,7 @@ export function createEmptyDue(period: string): Due {
 
 function getChangedBalance(
   { amount, paidAmount }: Balance,
-  change: DueChange,
+  change: Omit<DueChange, 'id'>,
 ): Balance {
   switch (change.kind) {
     case 'setAmount':
@@ -69,11 +69,21 @@ function getChangedBalance(
   }
 }
 
-/** Returns `due` itself if it already has the change, and null if payments would exceed the bill. */
+/** False if payments would exceed the bill. */
+export function isValidChange(
+  balance: Balance,
+  change: Omit<DueChange, 'id'>,
+): boolean {
+  return getOwedAmount(getChangedBalance(balance, change)) >= 0;
+}
+
+/** Returns `due` itself if it already has the change, and null for an invalid change. */
 export function applyDueChange(due: Due, change: DueChange): Due | null {
   if (due.changeIds.includes(change.id)) return due;
-  const balance = getChangedBalance(due, change);
-  return getOwedAmount(balance) < 0
-    ? null
-    : { ...due, ...balance, changeIds: [...due.changeIds, change.id] };
+  if (!isValidChange(due, change)) return null;
+  return {
+    ...due,
+    ...getChangedBalance(due, change),
+    changeIds: [...due.changeIds, change.id],
+  };
 }

@@ -1,0 +1,19 @@
+import type { Route, RouteInput, RouteResponse } from '../../contract/route';
+import { useApiMutation } from '../useApiMutation';
+import { useConfirmation } from '../useConfirmation';
+
+type ConfirmationOptions = Parameters<ReturnType<typeof useConfirmation>>[0];
+
+/** Returns a function that asks first, and calls `route` if the user confirms. */
+export function useConfirmedMutation<R extends Route>(
+  route: R,
+  onSuccess?: (response: RouteResponse<R>) => void,
+): (input: RouteInput<R>, confirmation: ConfirmationOptions) => Promise<void> {
+  const requestConfirmation = useConfirmation();
+  const { mutate } = useApiMutation(route);
+  return async (input, confirmation) => {
+    if (await requestConfirmation(confirmation)) {
+      mutate(input, { onSuccess: response => onSuccess?.(response) });
+    }
+  };
+}

@@ -1,0 +1,67 @@
+import { Check, type LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Touchable } from '../../components/Touchable';
+import {
+  createThemedStyles,
+  MIN_TOUCH_SIZE,
+  RADII,
+  useTheme,
+} from '../../theme';
+
+interface Props {
+  /** Read by screen readers. */
+  label: string;
+  isChecked: boolean;
+  onPress(): void;
+  icon?: LucideIcon;
+  checkedTone?: 'success' | 'error';
+  /** Replaces the icon while unchecked. */
+  uncheckedContent?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A checkbox that is large enough for a thumb and fills with color when checked. */
+export function CheckButton({
+  label,
+  isChecked,
+  onPress,
+  icon: Icon = Check,
+  checkedTone = 'success',
+  uncheckedContent,
+  style,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      onPress={() => onPress()}
+      style={[styles.button, isChecked && styles[checkedTone], style]}
+    >
+      {isChecked ? (
+        <Icon size={22} strokeWidth={3} color={colors.background} />
+      ) : (
+        (uncheckedContent ?? <Icon size={20} color={colors.muted} />)
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    button: {
+      width: 48,
+      height: MIN_TOUCH_SIZE,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADII.chip,
+      borderWidth: 1,
+      borderColor: colors.border,
+    },
+    success: { backgroundColor: colors.success, borderColor: colors.success },
+    error: { backgroundColor: colors.error, borderColor: colors.error },
+  }),
+);
