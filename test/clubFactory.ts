@@ -62,3 +62,12 @@ export function buildNumberedMembers(
     ),
   );
 }
+
+/** The fields of a session that was created, shot and finished at `timestamp`. */
+export function buildSessionTimes(timestamp: string) {
+  return {
+    startedAt: timestamp,
+    finishedAt: timestamp,
+    shotDate: timestamp.slice(0, 10),
+  };
+}
