@@ -94,7 +94,10 @@ export function useCardEntry(storage: CardStorage): ArrowEntry {
   };
 }
 
-export function useArrowEntry(sessionId: string): ArrowEntry {
+export function useArrowEntry(
+  sessionId: string,
+  onEndConfirmed?: () => void,
+): ArrowEntry {
   const { sessions } = useAccount();
   const storage = useMemo<CardStorage>(
     () => ({
@@ -103,5 +106,12 @@ export function useArrowEntry(sessionId: string): ArrowEntry {
     }),
     [sessions, sessionId],
   );
-  return useCardEntry(storage);
+  const entry = useCardEntry(storage);
+  return {
+    ...entry,
+    confirmOpenEnd() {
+      entry.confirmOpenEnd();
+      onEndConfirmed?.();
+    },
+  };
 }

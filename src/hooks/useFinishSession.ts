@@ -21,7 +21,10 @@ export interface FinishFlow {
   closeRoundChoice(): void;
 }
 
-export function useFinishSession(session: Session): FinishFlow {
+export function useFinishSession(
+  session: Session,
+  onFinished: (roundCode: string | null) => void,
+): FinishFlow {
   const { t } = useTranslation();
   const { sessions } = useAccount();
   const requestConfirmation = useConfirmation();
@@ -32,6 +35,7 @@ export function useFinishSession(session: Session): FinishFlow {
       const finished = finishSession(current, new Date().toISOString());
       return roundCode === null ? finished : assignRound(finished, roundCode);
     });
+    onFinished(roundCode);
   }
 
   async function requestFinish(): Promise<void> {

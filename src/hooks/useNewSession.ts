@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseFormReturn } from 'react-hook-form';
-import { v4 as createUuid } from 'uuid';
+import { v4 as createUuid, v7 as createOrderedUuid } from 'uuid';
 import { z } from 'zod';
 import {
   BOW_TYPES,
@@ -13,6 +13,7 @@ import type { SessionSummary } from '../archery/sessionSummary';
 import { countPlannedEnds } from '../archery/stages';
 import { stageSchema } from '../contract/sessionSchema';
 import { toCalendarDate } from '../i18n/formatters';
+import { createGuestCard, guestSetupSchema } from '../transfer/guestCards';
 import { useAccount, useUser } from './useAccount';
 import { useSchemaForm } from './useSchemaForm';
 
@@ -29,6 +30,7 @@ const commonFields = {
   bowType: z.enum(BOW_TYPES),
   date: z.date(),
   startsWithSighters: z.boolean(),
+  guests: z.array(guestSetupSchema),
 };
 
 const newSessionSchema = z.discriminatedUnion('kind', [
@@ -81,6 +83,7 @@ function getInitialValues(
     bowType: lastSession?.bowType ?? profileBowType,
     date: new Date(),
     startsWithSighters: false,
+    guests: [],
   };
 }
 
@@ -106,7 +109,12 @@ export function useNewSession(recentSessions: SessionSummary[]): {
         ? { roundCode: values.roundCode }
         : { stages: values.stages }),
     });
-    sessions.saveSession(setSighter(session, values.startsWithSighters));
+    const guestCards = values.guests.map(guest =>
+      createGuestCard(session, guest, createOrderedUuid()),
+    );
+    for (const card of [session, ...guestCards]) {
+      sessions.saveSession(setSighter(card, values.startsWithSighters));
+    }
     navigation.dispatch(
       StackActions.replace('Scoring', { sessionId: session.id }),
     );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { LogOut, RefreshCw, UserPen } from 'lucide-react-native';
+import { ArrowDownUp, LogOut, RefreshCw, UserPen } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -51,6 +51,12 @@ export function SettingsScreen(): ReactElement {
             : t('sync.upToDate')
         }
         onPress={() => navigation.navigate('Sync')}
+      />
+      <ListRow
+        icon={ArrowDownUp}
+        title={t('transfer.title')}
+        subtitle={t('transfer.hint')}
+        onPress={() => navigation.navigate('Transfer')}
       />
       <SectionTitle title={t('account.accountSection')} />
       <ListRow

@@ -1,4 +1,5 @@
-import { Trash2 } from 'lucide-react-native';
+import { useNavigation } from '@react-navigation/native';
+import { Printer, Trash2 } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Session } from '../../archery/session';
@@ -9,11 +10,18 @@ import { getSessionTitle } from '../../i18n/archeryLabels';
 /** The header actions of a finished session. */
 export function SessionMenu({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const requestDeletion = useDeleteSession(session.id);
   return (
     <ActionMenu
       title={getSessionTitle(t, session)}
       actions={[
+        session.declaredScore === null && {
+          icon: Printer,
+          label: t('transfer.sheet.title'),
+          onPress: () =>
+            navigation.navigate('ScoreSheet', { sessionId: session.id }),
+        },
         {
           icon: Trash2,
           label: t('train.session.delete'),

@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Session } from '../../../archery/session';
-import { addEnd } from '../../../archery/sessionEditing';
 import {
   canAddEnd,
   getOpenEnd,
@@ -13,16 +12,16 @@ import { countPlannedEnds } from '../../../archery/stages';
 import { Button } from '../../../components/Button';
 import { PickerSheet } from '../../../components/PickerSheet';
 import { Columns } from '../../../components/Row';
-import { TotalsBar } from '../../../components/scoring/TotalsBar';
 import { Screen } from '../../../components/Screen';
-import { useAccount } from '../../../hooks/useAccount';
 import { useArrowEntry } from '../../../hooks/useArrowEntry';
 import { useFinishSession } from '../../../hooks/useFinishSession';
+import type { ScoringGroup } from '../../../hooks/useScoringGroup';
 import {
   getDistanceLabel,
   getSessionTitle,
   joinDetails,
 } from '../../../i18n/archeryLabels';
+import { GroupTotals } from '../guests/GroupTotals';
 import { TimerButton } from '../timer/TimerButton';
 import { ArrowInput } from './ArrowInput';
 import { ConfirmedEnds } from './ConfirmedEnds';
@@ -54,12 +53,16 @@ function getProgressLabel(
   );
 }
 
+interface Props {
+  session: Session;
+  group: ScoringGroup;
+}
+
 /** One archer's card while it is being shot. */
-export function Scorecard({ session }: { session: Session }): ReactElement {
+export function Scorecard({ session, group }: Props): ReactElement {
   const { t } = useTranslation();
-  const { sessions } = useAccount();
-  const entry = useArrowEntry(session.id);
-  const finish = useFinishSession(session);
+  const entry = useArrowEntry(session.id, group.showNextCard);
+  const finish = useFinishSession(session, group.finishGuestCards);
   const openEnd = getOpenEnd(session);
 
   return (
@@ -86,7 +89,7 @@ export function Scorecard({ session }: { session: Session }): ReactElement {
               <Button
                 variant="secondary"
                 label={t('train.scoring.addEnd')}
-                onPress={() => sessions.editSession(session.id, addEnd)}
+                onPress={group.addEnd}
               />
             )}
             <Button
@@ -97,7 +100,14 @@ export function Scorecard({ session }: { session: Session }): ReactElement {
         )
       }
     >
-      <TotalsBar session={session} />
+      <GroupTotals
+        session={session}
+        cards={group.cards}
+        onSelect={id => {
+          entry.selectArrow(null);
+          group.showCard(id);
+        }}
+      />
       {openEnd ? (
         <ArrowInput session={session} openEnd={openEnd} entry={entry} />
       ) : (

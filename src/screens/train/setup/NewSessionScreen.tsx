@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { PencilLine } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SessionSummary } from '../../../archery/sessionSummary';
@@ -7,12 +8,14 @@ import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { DateField } from '../../../components/DateField';
 import { LoadingState } from '../../../components/EmptyState';
+import { ListRow } from '../../../components/ListRow';
 import { RoundField } from '../../../components/scoring/RoundField';
 import { Screen } from '../../../components/Screen';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useFreeSessionsLeft } from '../../../hooks/useFreeSessionsLeft';
 import { useNewSession } from '../../../hooks/useNewSession';
 import { useRecentSessions } from '../../../hooks/useRecentSessions';
+import { GuestsField } from '../guests/GuestsField';
 import { PracticeStages } from './PracticeStages';
 import { RoundStages } from './RoundStages';
 
@@ -82,6 +85,17 @@ function NewSessionForm({
         subtitle={t('train.setup.sightersHint')}
         value={values.startsWithSighters}
         onChange={isEnabled => form.setValue('startsWithSighters', isEnabled)}
+      />
+      <GuestsField
+        roundCode={values.kind === 'round' ? values.roundCode : null}
+        value={values.guests}
+        onChange={guests => form.setValue('guests', guests)}
+      />
+      <ListRow
+        icon={PencilLine}
+        title={t('transfer.paper.title')}
+        subtitle={t('transfer.paper.hint')}
+        onPress={() => navigation.navigate('PaperScore')}
       />
     </Screen>
   );
