@@ -47,7 +47,11 @@ function PersonalBestRow({
         classCode ? `${details}\n${t(`stats.classes.${classCode}`)}` : details
       }
       leading={<FaceIcon faceCode={getStage(round, 0).faceCode} />}
-      trailing={<AppText variant="figure">{best.total}</AppText>}
+      trailing={
+        <AppText testID="personal-best" variant="figure">
+          {best.total}
+        </AppText>
+      }
       onPress={() =>
         navigation.navigate('SessionDetail', { sessionId: best.id })
       }
