@@ -195,12 +195,17 @@ describe('dates', () => {
   });
 });
 
-test.each(['1008', '1,008', '1.008', '1 008', '1008.0', '1.008,00'])(
-  'the score "%s" is 1008',
-  text => {
-    expect(previewRows([`2024-03-25;York;${text}`]).total).toBe(1008);
-  },
-);
+test.each([
+  '1008',
+  '1,008',
+  '1.008',
+  '1 008',
+  '1008.0',
+  '1.008,00',
+  '１００８',
+])('the score "%s" is 1008', text => {
+  expect(previewRows([`2024-03-25;York;${text}`]).total).toBe(1008);
+});
 
 test('columns are found in any order and letter case, below a title', () => {
   const text =
@@ -223,6 +228,10 @@ describe('a file with several archers', () => {
       needsAnswer: true,
       archerNames: ['Ada', 'Bo'],
     });
+  });
+
+  test('is not one where a name differs only in letter case', () => {
+    expect(previewImport(text.replace('Bo', 'ADA')).needsAnswer).toBe(false);
   });
 
   test("gives only the chosen archer's rounds", () => {

@@ -93,6 +93,10 @@ describe('the same sessions result from', () => {
       'a spreadsheet with decimal commas and local dates',
       Papa.unparse(germanCells, { delimiter: ';' }),
     ],
+    [
+      "a column of the archer's own",
+      Papa.unparse(cells.map(row => [...row, 'checked'])),
+    ],
     ['CRLF line breaks', original.replaceAll('\n', '\r\n')],
     [
       'a title and blank lines',
@@ -246,6 +250,35 @@ describe('rounds', () => {
     ).toMatchObject({ roundCode: null, title: 'Portsmouth' });
   });
 
+  test('60 arrows at 70 m without an 11 are no WA 660', () => {
+    const rows = buildMyTargetsRows(repeatLabel('10 9 9 8 8 7', 10), {
+      distance: '70m',
+      target: 'WA Full (122cm)',
+    });
+    expect(importSession(rows)).toMatchObject({
+      roundCode: null,
+      stages: [{ faceCode: 'wa122' }],
+    });
+  });
+
+  test('the archer chooses where several rounds fit', () => {
+    const rows = buildMyTargetsRows(repeatLabel('10 9 9 8 8 7', 6), {
+      distance: '30m',
+      target: 'WA Full (80cm)',
+    });
+    expect(
+      previewImport(buildMyTargetsFile(rows)).unmatchedNames,
+    ).toMatchObject([
+      {
+        name: 'Practice',
+        candidateCodes: expect.arrayContaining([
+          'frostbite',
+          'misc_3_doz_30m_80cm',
+        ]),
+      },
+    ]);
+  });
+
   test('five-zone points on "WA Full" make a York', () => {
     const rows = [
       [100, 12],
@@ -279,6 +312,13 @@ describe('unreadable input', () => {
     ).toMatchObject({
       total: 9,
       problems: [{ lineNumber: 2, reason: 'position' }],
+    });
+  });
+
+  test('half a position is no position', () => {
+    expect(importArrow({ x: '0.2', y: '' })).toMatchObject({
+      x: null,
+      y: null,
     });
   });
 

@@ -20,9 +20,13 @@ function parseRow(
     return index === null ? '' : decode(cells[index], { scope: 'strict' });
   }
 
-  const date = readDate(getCell('date'));
+  // Chinese and Japanese keyboards type full-width digits.
+  const getDigits = (column: HistoryColumn): string =>
+    getCell(column).normalize('NFKC');
+
+  const date = readDate(getDigits('date'));
   if (!date) return createCellProblem(lineNumber, 'date', getCell('date'));
-  const total = parseWholeNumber(getCell('score'));
+  const total = parseWholeNumber(getDigits('score'));
   if (total === null)
     return createCellProblem(lineNumber, 'score', getCell('score'));
   return {
@@ -34,9 +38,9 @@ function parseRow(
     notes: joinDetails(getCell('event'), getCell('notes')),
     score: {
       total,
-      hitCount: parseWholeNumber(getCell('hits')),
-      goldCount: parseWholeNumber(getCell('golds')),
-      xCount: parseWholeNumber(getCell('xs')),
+      hitCount: parseWholeNumber(getDigits('hits')),
+      goldCount: parseWholeNumber(getDigits('golds')),
+      xCount: parseWholeNumber(getDigits('xs')),
     },
   };
 }

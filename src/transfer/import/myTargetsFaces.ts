@@ -33,7 +33,8 @@ const EXPERT = /expert|pakar|uzman|halado|专家/;
 const HUNTER = /hunter|avci|ca[cz]ador|chasse|jakt|berburu|lovec|vadasz|猎/;
 const VERTICAL = /verti|dutch|dikey|pionowa|fuggoleges|svisle|вертик/;
 
-const FULL_FACES = /^(wa\d+(_compound|_eleven)?|lancaster40|agb\d+_5zone)$/;
+const FULL_FACES =
+  /^(wa\d+(_compound|_eleven)?|vegas1spot|lancaster40|agb\d+_5zone)$/;
 const SIX_RING_FACES = /^wa80_6ring/;
 const TRIPLE_FACES = /^(wa|lancaster)\d+_triple/;
 

@@ -29,7 +29,9 @@ const UNIT_CONVERSIONS: Record<
 export interface MyTargetsLayout {
   /** Not 0 where a spreadsheet has empty columns on the left. */
   firstColumnIndex: number;
+  /** Up to and including y. */
   columnCount: number;
+  headerLength: number;
 }
 
 type ColumnName =
@@ -49,17 +51,14 @@ type ColumnName =
   | 'y';
 export type MyTargetsFields = Record<ColumnName, string>;
 
-/** Headers are translated, except the last two. */
+/** Headers are translated, except the last two. An archer's own columns may follow them. */
 export function parseMyTargetsHeader(cells: string[]): MyTargetsLayout | null {
-  const names = cells.filter(cell => cell !== '');
-  const isMyTargets =
-    COLUMN_COUNTS.includes(names.length) &&
-    names.slice(-2).join().toLowerCase() === 'x,y';
-  return isMyTargets
-    ? {
-        firstColumnIndex: cells.findIndex(cell => cell !== ''),
-        columnCount: names.length,
-      }
+  const names = cells.map(cell => cell.toLowerCase());
+  const firstColumnIndex = names.findIndex(name => name !== '');
+  const yIndex = names.indexOf('y');
+  const columnCount = yIndex + 1 - firstColumnIndex;
+  return names[yIndex - 1] === 'x' && COLUMN_COUNTS.includes(columnCount)
+    ? { firstColumnIndex, columnCount, headerLength: cells.length }
     : null;
 }
 
@@ -95,10 +94,10 @@ export function selectMyTargetsRows(
 /** Null if the row does not have the layout's columns. */
 export function mapFields(
   rowCells: string[],
-  { firstColumnIndex, columnCount }: MyTargetsLayout,
+  { firstColumnIndex, columnCount, headerLength }: MyTargetsLayout,
 ): MyTargetsFields | null {
   const cells = rowCells.slice(firstColumnIndex);
-  if (cells.length < columnCount || cells[columnCount]) return null;
+  if (cells.length < columnCount || rowCells[headerLength]) return null;
   const getCell = (index: number): string => cells[index] ?? '';
   const hasTimestamp = columnCount >= 14;
   return {
@@ -134,7 +133,7 @@ export function parsePosition(
   const y = parseDecimal(fields.y);
   const isValid =
     Math.abs(x) <= MAX_COORDINATE && Math.abs(y) <= MAX_COORDINATE;
-  if (!isValid) return 'invalid';
+  if (!isValid || (fields.x === '') !== (fields.y === '')) return 'invalid';
   return x === 0 && y === 0 ? null : { x, y };
 }
 

@@ -10,7 +10,7 @@ import type {
   ImportTarget,
   NameQuestion,
 } from './importChoices';
-import type { ScoreFile } from './scoreFile';
+import type { FileEntry, ScoreFile } from './scoreFile';
 
 export interface UnmatchedName extends NameQuestion {
   /** How often the name occurs among the sessions to add. */
@@ -44,6 +44,19 @@ export interface ImportPreview {
 
 function listDistinct(values: string[]): string[] {
   return [...new Set(values)];
+}
+
+/** One spelling of each name. */
+function listArcherNames(entries: FileEntry[]): string[] {
+  const names = listDistinct(entries.map(entry => entry.archerName)).filter(
+    name => name !== '',
+  );
+  return [...new Map(names.map(name => [normalizeName(name), name])).values()];
+}
+
+function filterByArcher(entries: FileEntry[], archerName: string): FileEntry[] {
+  const key = normalizeName(archerName);
+  return entries.filter(entry => normalizeName(entry.archerName) === key);
 }
 
 function mergeQuestions(questions: NameQuestion[]): UnmatchedName[] {
@@ -81,14 +94,12 @@ export function* planImport(
   const ambiguousDate = provenOrder
     ? null
     : (dates.find(date => date.dayFirst !== date.monthFirst) ?? null);
-  const archerNames = listDistinct(
-    file.entries.map(entry => entry.archerName),
-  ).filter(name => name !== '');
+  const archerNames = listArcherNames(file.entries);
 
   const { converted, problems } = yield* convertEntries(
-    file.entries.filter(
-      entry => !choices.archerName || entry.archerName === choices.archerName,
-    ),
+    choices.archerName
+      ? filterByArcher(file.entries, choices.archerName)
+      : file.entries,
     { ...choices, dateOrder: provenOrder ?? choices.dateOrder },
     target,
   );

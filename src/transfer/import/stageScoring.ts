@@ -48,7 +48,11 @@ export function scoreStage(stage: FileStage): ScoredStage {
   const hasX = arrows.some(arrow => arrow.points === 'X');
   const hitCount = values.filter(value => value > 0).length;
 
-  const faces = filterFacesByValues(values, target.faces);
+  // Without an 11 among the points, nothing suggests a face that scores 11.
+  const faces = filterFacesByValues(values, target.faces).filter(
+    (face, index) =>
+      index === 0 || face.maxValue <= 10 || values.includes(face.maxValue),
+  );
   const facesWithX = hasX
     ? faces.filter(face => face.xRingRadius !== null)
     : [];
