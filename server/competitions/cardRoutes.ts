@@ -79,7 +79,7 @@ export const cardRoutes = [
       .selectFrom('competitionDisputes as dispute')
       .innerJoin('competitionArchers as archer', 'archer.id', 'entryId')
       .selectAll('dispute')
-      .select(['archer.name as archerName', 'slotIndex'])
+      .select(['archer.userId', 'archer.name', 'slotIndex'])
       .where('dispute.competitionId', '=', competition.id)
       .where('serial', '>', decodeCursor(serialSchema, query.cursor) ?? 0)
       .orderBy('serial')
@@ -95,7 +95,8 @@ export const cardRoutes = [
       .innerJoin('clubMembers as referee', 'referee.id', 'refereeMemberId')
       .selectAll('ruling')
       .select([
-        'archer.name as archerName',
+        'archer.userId',
+        'archer.name',
         'slotIndex',
         'referee.name as refereeName',
       ])

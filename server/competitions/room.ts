@@ -13,8 +13,11 @@ export function getCompetitionRoom(competitionId: string): string {
 export const joinRoomEvent = bindSocketEvent(
   joinCompetitionEvent,
   async ({ payload: { competitionId }, caller, socket }, { db, now }) => {
-    await openScope(db, competitionId, caller.userId, now());
-    await socket.join(getCompetitionRoom(competitionId));
+    const room = getCompetitionRoom(competitionId);
+    if (!socket.rooms.has(room)) {
+      await openScope(db, competitionId, caller.userId, now());
+      await socket.join(room);
+    }
     // The revision is read after the join, so that the socket receives every later one.
     const { competition } = await openScope(
       db,

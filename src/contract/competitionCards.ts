@@ -74,8 +74,7 @@ export type RulingRequest = z.infer<typeof rulingRequestSchema>;
 
 const describedArrowSchema = arrowAddressSchema.extend({
   entryId: idSchema,
-  archerName: z.string().nullable(),
-  slotIndex: z.int(),
+  ...entrySchema.pick({ userId: true, name: true, slotIndex: true }).shape,
   faceCode: z.string(),
   createdAt: timestampSchema,
 });
