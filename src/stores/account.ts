@@ -1,5 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { createApiClient } from '../api/apiClient';
+import {
+  openRealtimeConnection,
+  type RealtimeConnection,
+} from '../api/realtimeConnection';
 import type { User } from '../contract/users';
 import type { Services } from '../services/services';
 import type { LocalDatabase } from '../sync/localDatabase';
@@ -9,6 +13,10 @@ import { syncSessions } from '../sync/sessionSync';
 import { SyncScheduler } from '../sync/syncLoop';
 import type { AccountCore } from './accountCore';
 import { readActiveSessionId } from './activeSession';
+import {
+  openCompetitionCardStore,
+  type CompetitionCardState,
+} from './competitionCardStore';
 import { DraftQueue } from './draftQueue';
 import { openEquipmentStore, type EquipmentState } from './equipmentStore';
 import { openCounterStore, type CounterState } from './counterStore';
@@ -34,6 +42,9 @@ export interface Account extends AccountCore {
   counter: StoreApi<CounterState>;
   drafts: DraftQueue;
   seenStoriesStore: StoreApi<SeenStoriesState>;
+  competitionCards: StoreApi<CompetitionCardState>;
+  /** The caller closes the connection. */
+  openConnection(): RealtimeConnection;
   /** The session that was on the Scoring screen when the process last ended. */
   interruptedSessionId: string | null;
 }
@@ -90,8 +101,9 @@ export async function openAccount({
   user,
   onTokenRefused,
 }: AccountOptions): Promise<Account> {
+  const serverOptions = { baseUrl: services.apiUrl, token, onTokenRefused };
   const core: AccountCore = {
-    api: createApiClient({ baseUrl: services.apiUrl, token, onTokenRefused }),
+    api: createApiClient(serverOptions),
     database,
     outbox: await Outbox.open(database),
     scheduler: new SyncScheduler(),
@@ -114,6 +126,8 @@ export async function openAccount({
     counter: await openCounterStore(core, user.id),
     drafts: await DraftQueue.open(core, sessions, services.draftFiles),
     seenStoriesStore: await openSeenStoriesStore(database),
+    competitionCards: await openCompetitionCardStore(core, user.id),
+    openConnection: () => openRealtimeConnection(serverOptions),
     interruptedSessionId: await readActiveSessionId(database),
   };
 }

@@ -30,10 +30,13 @@ export function EntryActions({
           onPress={entry.undoLastArrow}
         />
         <VoiceButton voice={voice} />
-        <ScanButton
-          sessionId={session.id}
-          isEndFull={openEnd.remainingArrowCount === 0}
-        />
+        {/* A scan adds to a stored session, which a live competition card is not. */}
+        {session.origin !== 'competition' && (
+          <ScanButton
+            sessionId={session.id}
+            isEndFull={openEnd.remainingArrowCount === 0}
+          />
+        )}
         <Button
           label={t(
             openEnd.end.isSighter
