@@ -2,10 +2,17 @@ import type { DevServer } from '../server/startDevServer';
 import { seedClubs } from './clubs';
 import { seedCounter } from './counter';
 import { createDemoAccounts } from './demoAccounts';
+import { seedEquipment } from './equipment';
 import { seedProAthlete } from './pro';
 import { seedSessions } from './sessions';
 
-const SEED_STEPS = [seedSessions, seedClubs, seedProAthlete, seedCounter];
+const SEED_STEPS = [
+  seedEquipment,
+  seedSessions,
+  seedClubs,
+  seedProAthlete,
+  seedCounter,
+];
 
 /** Fills an empty database through the server's own routes; leaves any other unchanged. */
 export async function seedDemoData(server: DevServer): Promise<void> {

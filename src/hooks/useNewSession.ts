@@ -14,6 +14,10 @@ import { countPlannedEnds } from '../archery/stages';
 import { stageSchema } from '../contract/sessionSchema';
 import { toCalendarDate } from '../i18n/formatters';
 import { createGuestCard, guestSetupSchema } from '../transfer/guestCards';
+import {
+  useBowSetupChoice,
+  type BowSetupChoice,
+} from './analysis/useBowSetupChoice';
 import { useAccount, useUser } from './useAccount';
 import { useSchemaForm } from './useSchemaForm';
 
@@ -89,6 +93,7 @@ function getInitialValues(
 
 export function useNewSession(recentSessions: SessionSummary[]): {
   form: NewSessionForm;
+  setupChoice: BowSetupChoice;
   startSession(): Promise<void>;
 } {
   const navigation = useNavigation();
@@ -98,11 +103,14 @@ export function useNewSession(recentSessions: SessionSummary[]): {
     newSessionSchema,
     getInitialValues(recentSessions, user.bowType),
   );
+  const setupChoice = useBowSetupChoice(form.watch('bowType'), recentSessions);
 
   const startSession = form.handleSubmit(values => {
     const session = createSession({
       id: createUuid(),
       bowType: values.bowType,
+      bowSetupId: setupChoice.selectedSetup?.id,
+      shaftMm: setupChoice.selectedSetup?.shaftMm,
       shotDate: toCalendarDate(values.date),
       startedAt: new Date().toISOString(),
       ...(values.kind === 'round'
@@ -120,5 +128,5 @@ export function useNewSession(recentSessions: SessionSummary[]): {
     );
   });
 
-  return { form, startSession };
+  return { form, setupChoice, startSession };
 }

@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { ArrowDownUp, LogOut, RefreshCw, UserPen } from 'lucide-react-native';
+import {
+  ArrowDownUp,
+  BowArrow,
+  LogOut,
+  RefreshCw,
+  UserPen,
+} from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -29,6 +35,11 @@ export function SettingsScreen(): ReactElement {
         title={t('account.editProfile')}
         subtitle={user.displayName}
         onPress={() => navigation.navigate('EditProfile')}
+      />
+      <ListRow
+        icon={BowArrow}
+        title={t('equipment.title')}
+        onPress={() => navigation.navigate('BowSetups')}
       />
       <CategoryRow />
       <ProRow />

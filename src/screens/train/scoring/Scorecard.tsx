@@ -13,6 +13,7 @@ import { Button } from '../../../components/Button';
 import { PickerSheet } from '../../../components/PickerSheet';
 import { Columns } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
+import { useStageSightMark } from '../../../hooks/analysis/useStageSightMark';
 import { useArrowEntry } from '../../../hooks/useArrowEntry';
 import { useFinishSession } from '../../../hooks/useFinishSession';
 import type { ScoringGroup } from '../../../hooks/useScoringGroup';
@@ -64,11 +65,12 @@ export function Scorecard({ session, group }: Props): ReactElement {
   const entry = useArrowEntry(session.id, group.showNextCard);
   const finish = useFinishSession(session, group.finishGuestCards);
   const openEnd = getOpenEnd(session);
+  const sightMark = useStageSightMark(session.bowSetupId, openEnd?.stage);
 
   return (
     <Screen
       title={getSessionTitle(t, session)}
-      subtitle={getProgressLabel(t, session, openEnd)}
+      subtitle={joinDetails(getProgressLabel(t, session, openEnd), sightMark)}
       actions={
         <>
           <TimerButton />

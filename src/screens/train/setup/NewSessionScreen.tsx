@@ -15,6 +15,7 @@ import { SwitchRow } from '../../../components/SwitchRow';
 import { useFreeSessionsLeft } from '../../../hooks/useFreeSessionsLeft';
 import { useNewSession } from '../../../hooks/useNewSession';
 import { useRecentSessions } from '../../../hooks/useRecentSessions';
+import { BowSetupField } from '../analysis/equipment/BowSetupField';
 import { GuestsField } from '../guests/GuestsField';
 import { PracticeStages } from './PracticeStages';
 import { RoundStages } from './RoundStages';
@@ -29,7 +30,7 @@ function NewSessionForm({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sessionsLeft = useFreeSessionsLeft();
-  const { form, startSession } = useNewSession(recentSessions);
+  const { form, setupChoice, startSession } = useNewSession(recentSessions);
   const values = form.watch();
 
   return (
@@ -73,6 +74,7 @@ function NewSessionForm({
         value={values.bowType}
         onChange={bowType => form.setValue('bowType', bowType)}
       />
+      <BowSetupField choice={setupChoice} />
       <DateField
         label={t('train.setup.date')}
         mode="date"
