@@ -6,7 +6,7 @@ import type { ServerContext } from '../context';
 import type { Database, DatabaseTransaction } from '../database/tables';
 import { ApiError } from '../http/apiError';
 import { attachMedia, convertMediaRow } from '../media/mediaRows';
-import { IS_SHAREABLE_SESSION } from '../profiles/sharedSessions';
+import { isShareableSession } from '../profiles/sharedSessions';
 import type { AttachmentColumns } from './tables';
 
 /** Checks that the attachment is the user's to share, and returns the columns that refer to it. */
@@ -30,7 +30,7 @@ export async function claimAttachment(
     .select('id')
     .where('id', '=', attachment.sessionId)
     .where('userId', '=', userId)
-    .where(IS_SHAREABLE_SESSION)
+    .where(isShareableSession())
     .executeTakeFirstOrThrow(
       () =>
         new ApiError(

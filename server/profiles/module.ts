@@ -13,7 +13,10 @@ import {
   unblockPerson,
   unfollowPerson,
 } from '../../src/contract/people';
-import { getSharedSession } from '../../src/contract/sharedSessions';
+import {
+  getSharedSession,
+  listSharedSessions,
+} from '../../src/contract/sharedSessions';
 import { bindRoute } from '../http/bindRoute';
 import { hasAcceptedTerms } from '../moderation/terms';
 import type { ServerModule } from '../serverModule';
@@ -30,7 +33,7 @@ import {
 import { loadPerson } from './people';
 import { loadProfile, replaceProfilePhoto } from './profile';
 import { findPeopleByName } from './search';
-import { loadSharedSession } from './sharedSessions';
+import { loadSessionPage, loadSharedSession } from './sharedSessions';
 
 const profileRoutes = [
   bindRoute(getProfile, ({ params, caller }, context) =>
@@ -50,6 +53,10 @@ const profileRoutes = [
     );
     return {};
   }),
+
+  bindRoute(listSharedSessions, ({ params, query, caller }, { db }) =>
+    loadSessionPage(db, caller.userId, params.id, query),
+  ),
 
   bindRoute(getSharedSession, ({ params, caller }, { db }) =>
     loadSharedSession(db, caller.userId, params.id),

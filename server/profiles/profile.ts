@@ -6,28 +6,27 @@ import { attachMedia, deleteMedia } from '../media/mediaRows';
 import type { UserRow } from '../users/tables';
 import { countFollowers, countFollowing, getRelationship } from './follows';
 import { loadPerson, lockUser, requireVisiblePerson } from './people';
-import { listRecentSessions } from './sharedSessions';
+import { loadSessionPage } from './sharedSessions';
+
+const RECENT_SESSION_COUNT = 3;
 
 async function loadDetails(
   { db, now }: ServerContext,
   viewerId: string,
   { id, bowType }: UserRow,
 ): Promise<ProfileDetails> {
-  const [followerCount, followingCount, recentSessions, story] =
-    await Promise.all([
-      countFollowers(db, id),
-      countFollowing(db, id),
-      listRecentSessions(db, id),
-      selectVisibleStories(db, viewerId, now())
-        .select('stories.id')
-        .where('userId', '=', id)
-        .executeTakeFirst(),
-    ]);
+  const [followerCount, followingCount, story] = await Promise.all([
+    countFollowers(db, id),
+    countFollowing(db, id),
+    selectVisibleStories(db, viewerId, now())
+      .select('stories.id')
+      .where('userId', '=', id)
+      .executeTakeFirst(),
+  ]);
   return {
     bowType,
     followerCount,
     followingCount,
-    recentSessions,
     hasStories: story !== undefined,
   };
 }
@@ -38,10 +37,13 @@ export async function loadProfile(
   viewerId: string,
   userId: string,
 ): Promise<PersonProfile> {
-  const [user, person, relationship] = await Promise.all([
+  const [user, person, relationship, sessionPage] = await Promise.all([
     requireVisiblePerson(context.db, viewerId, userId),
     loadPerson(context, viewerId, userId),
     getRelationship(context.db, viewerId, userId),
+    loadSessionPage(context.db, viewerId, userId, {
+      pageSize: RECENT_SESSION_COUNT,
+    }),
   ]);
   const { isPrivate } = user;
   const isApproved = relationship === 'self' || relationship === 'following';
@@ -49,6 +51,7 @@ export async function loadProfile(
     person,
     relationship,
     isPrivate,
+    recentSessions: sessionPage.items,
     details:
       isPrivate && !isApproved
         ? null

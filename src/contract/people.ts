@@ -35,7 +35,6 @@ const profileDetailsSchema = z.object({
   followerCount: z.int(),
   followingCount: z.int(),
   hasStories: z.boolean(),
-  recentSessions: z.array(sharedSummarySchema),
 });
 export type ProfileDetails = z.infer<typeof profileDetailsSchema>;
 
@@ -45,6 +44,8 @@ const personProfileSchema = z.object({
   isPrivate: z.boolean(),
   /** Null for a private account that has not approved the caller. */
   details: profileDetailsSchema.nullable(),
+  /** Empty unless the caller may see the person's sessions, as their club's coaches and admins do. */
+  recentSessions: z.array(sharedSummarySchema),
 });
 export type PersonProfile = z.infer<typeof personProfileSchema>;
 

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { BOW_TYPES, DISTANCE_UNITS } from '../archery/session';
-import { dateSchema, idParamsSchema, idSchema } from './common';
+import {
+  createPageSchema,
+  dateSchema,
+  idParamsSchema,
+  idSchema,
+  pageQuerySchema,
+} from './common';
 import { defineRoute } from './route';
 import { sessionSchema } from './sessionSchema';
 
@@ -17,6 +23,7 @@ export const sharedSummarySchema = z.object({
   total: z.int(),
   average: z.number().nullable(),
 });
+export type SharedSummary = z.infer<typeof sharedSummarySchema>;
 
 const countSchema = z.int().nullable();
 
@@ -34,6 +41,15 @@ export const sessionCardSchema = sharedSummarySchema.extend({
   marks: z.array(z.object({ x: z.number(), y: z.number() })),
 });
 export type SessionCardData = z.infer<typeof sessionCardSchema>;
+
+export const listSharedSessions = defineRoute({
+  method: 'GET',
+  path: '/people/:id/sessions',
+  summary: "List a person's finished sessions, latest first",
+  params: idParamsSchema,
+  query: pageQuerySchema,
+  response: createPageSchema(sharedSummarySchema),
+});
 
 export const getSharedSession = defineRoute({
   method: 'GET',

@@ -1,11 +1,10 @@
 import type { ApiClient } from '../api/apiClient';
+import { uploadFile, type UploadOptions } from '../api/uploadFile';
 import type { ErrorDetail } from '../contract/common';
 import { createPost, type AttachmentInput } from '../contract/feed';
-import { uploadMedia, type MediaKind } from '../contract/media';
+import type { MediaKind } from '../contract/media';
 import { createStory, type StoryDurationH } from '../contract/stories';
 import type { DraftFiles } from '../services/draftFiles';
-
-const UPLOAD_TIMEOUT_MS = 15 * 60_000;
 
 export const DESTINATIONS = ['post', 'story'] as const;
 export type Destination = (typeof DESTINATIONS)[number];
@@ -28,31 +27,21 @@ export interface Draft {
   error: ErrorDetail | null;
 }
 
-interface PublishOptions {
+interface PublishOptions extends UploadOptions {
   api: ApiClient;
   files: DraftFiles;
-  signal: AbortSignal;
-  onProgress(fraction: number): void;
 }
 
 async function uploadAttachment(
   attachment: DraftAttachment,
-  { api, files, signal, onProgress }: PublishOptions,
+  { api, files, ...uploadOptions }: PublishOptions,
 ): Promise<AttachmentInput> {
   if (attachment.kind === 'session') {
     return attachment;
   }
   const uri = await files.getFileUri(attachment.fileName);
-  const media = await api.call(
-    uploadMedia,
-    {},
-    {
-      data: await files.createUploadBody(uri, attachment.mimeType),
-      timeout: UPLOAD_TIMEOUT_MS,
-      onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
-      signal,
-    },
-  );
+  const body = await files.createUploadBody(uri, attachment.mimeType);
+  const media = await uploadFile(api, body, uploadOptions);
   return { kind: 'media', mediaId: media.id };
 }
 

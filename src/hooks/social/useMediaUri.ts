@@ -1,7 +1,7 @@
 import { useServices } from '../../services/services';
 
 /** The absolute form of a signed media URL. */
-export function useMediaUri<Url extends string | null>(url: Url): Url {
+export function useMediaUri(url: string | null): string | null {
   const { apiUrl } = useServices();
-  return (url && apiUrl.replace(/\/$/, '') + url) as Url;
+  return url && apiUrl.replace(/\/$/, '') + url;
 }

@@ -2,19 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { Settings } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { useUser } from '../../hooks/useAccount';
+import { OwnProfile } from './OwnProfile';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { user } = useUser();
   return (
     <Screen
       title={t('common.tabs.Profile')}
+      isScrollable={false}
       actions={
         <IconButton
           icon={Settings}
@@ -23,11 +21,7 @@ export function ProfileScreen(): ReactElement {
         />
       }
     >
-      <ListRow
-        title={user.displayName}
-        subtitle={t(`common.roles.${user.role}`)}
-        leading={<Avatar name={user.displayName} />}
-      />
+      <OwnProfile />
     </Screen>
   );
 }

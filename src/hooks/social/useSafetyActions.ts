@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { Ban, Flag, type LucideIcon } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import type { ReportTarget } from '../../contract/moderation';
+import { blockPerson, type Person } from '../../contract/people';
+import { useAccount } from '../useAccount';
+import { useApiMutation } from '../useApiMutation';
+import { useConfirmation } from '../useConfirmation';
+import { useToast } from '../useToast';
+
+interface SafetyAction {
+  label: string;
+  icon: LucideIcon;
+  isDestructive?: boolean;
+  onPress(): void;
+}
+
+/** The menu actions that report `target` and block its author. There are none for the user's own content. */
+export function useSafetyActions(
+  target: ReportTarget,
+  author: Person,
+  onBlocked?: () => void,
+): SafetyAction[] {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { userId } = useAccount();
+  const requestConfirmation = useConfirmation();
+  const { showToast } = useToast();
+  const block = useApiMutation(blockPerson);
+  const name = author.displayName;
+
+  function handleBlocked(): void {
+    showToast(t('profile.block.done'));
+    onBlocked?.();
+  }
+
+  async function requestBlock(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('profile.block.title', { name }),
+      message: t('profile.block.message'),
+      confirmLabel: t('profile.block.confirm'),
+    });
+    if (isConfirmed) {
+      block.mutate({ params: { id: author.id } }, { onSuccess: handleBlocked });
+    }
+  }
+
+  if (author.id === userId) {
+    return [];
+  }
+  return [
+    {
+      label: t(`feed.report.titles.${target.kind}`),
+      icon: Flag,
+      onPress: () => navigation.navigate('Report', { target, author }),
+    },
+    {
+      label: t('profile.block.action', { name }),
+      icon: Ban,
+      isDestructive: true,
+      onPress: requestBlock,
+    },
+  ];
+}

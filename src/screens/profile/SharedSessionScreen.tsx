@@ -1,0 +1,55 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import {
+  getVisibleData,
+  QueryPlaceholder,
+  StaleDataBanner,
+} from '../../components/QueryView';
+import { ScoreSheet } from '../../components/scoring/ScoreSheet';
+import { TotalsBar } from '../../components/scoring/TotalsBar';
+import { Screen } from '../../components/Screen';
+import { getSharedSession } from '../../contract/sharedSessions';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { useFormat } from '../../hooks/useFormat';
+import { getSessionTitle, joinDetails } from '../../i18n/archeryLabels';
+
+/** A session as other people see it: read-only and without notes. */
+export function SharedSessionScreen({
+  route,
+}: StaticScreenProps<{ sessionId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const { formatRelativeDay } = useFormat();
+  const query = useApiQuery(getSharedSession, {
+    params: { id: route.params.sessionId },
+  });
+  const data = getVisibleData(query);
+
+  if (!data) {
+    return (
+      <Screen title={t('profile.session')}>
+        <QueryPlaceholder query={query} />
+      </Screen>
+    );
+  }
+  const session = { ...data.session, notes: '', bowSetupId: null };
+  return (
+    <Screen
+      title={getSessionTitle(t, session)}
+      subtitle={joinDetails(
+        data.owner.displayName,
+        formatRelativeDay(session.shotDate),
+        t(`common.bows.${session.bowType}`),
+      )}
+    >
+      <StaleDataBanner query={query} />
+      <TotalsBar session={session} />
+      {session.ends.length > 0 && (
+        <Card>
+          <ScoreSheet session={session} />
+        </Card>
+      )}
+    </Screen>
+  );
+}
