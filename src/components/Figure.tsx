@@ -1,15 +1,21 @@
 import type { ReactElement } from 'react';
 import { View, type FlexAlignType } from 'react-native';
-import { AppText } from './AppText';
+import { AppText, type TextTone } from './AppText';
 
-interface Props {
+export interface FigureProps {
   label: string;
   value: string;
+  tone?: TextTone;
   alignment?: FlexAlignType;
 }
 
 /** A number over its caption, which screen readers read as one item. */
-export function Figure({ label, value, alignment }: Props): ReactElement {
+export function Figure({
+  label,
+  value,
+  tone,
+  alignment,
+}: FigureProps): ReactElement {
   return (
     <View
       accessible
@@ -17,7 +23,9 @@ export function Figure({ label, value, alignment }: Props): ReactElement {
       aria-label={`${label}: ${value}`}
       style={{ alignItems: alignment }}
     >
-      <AppText variant="figure">{value}</AppText>
+      <AppText variant="figure" tone={tone}>
+        {value}
+      </AppText>
       <AppText variant="caption" tone="muted">
         {label}
       </AppText>
