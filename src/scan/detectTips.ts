@@ -117,7 +117,8 @@ export async function detectTips(
         x: (2 * x) / cellCount - 1,
         y: (2 * y) / cellCount - 1,
       }),
-      confidence: Math.min(1, mass),
+      // Unlike a cap at 1, this keeps the order of strong peaks.
+ confidence: Math.tanh(mass),
     }),
   );
 }

@@ -6,7 +6,7 @@ import { getLongerSide, type ScaledPhoto } from './bitmap';
 import { readScaledPhoto } from './detectTips';
 import { getFacePattern, type FacePattern } from './facePattern';
 import { fitSpot } from './fitSpot';
-import { getScale, transformPoint } from './homography';
+import { composeHomographies, createTranslation, getScale, transformPoint } from './homography';
 import { locateSpots, type SpotCandidate } from './locateSpots';
 import { createFlatFit, type SpotFit } from './spotFit';
 import { matchLayout } from './spotLayout';
@@ -43,20 +43,18 @@ function fitSheet(
   anchor: SpotFit,
   candidates: SpotCandidate[],
 ): SpotFit[] {
-  const { anchorIndex, centerIndices } = matchLayout(
+  const { anchorIndex, centerIndices, expectedCenters } = matchLayout(
     face,
     candidates.map(({ toPhoto }) =>
       transformPoint(anchor.toFace, transformPoint(toPhoto, ORIGIN)),
     ),
     transformPoint(anchor.toFace, getCenter(photo)),
   );
-  return centerIndices.flatMap((centerIndex, spotIndex) => {
+  return expectedCenters.flatMap((center, spotIndex) => {
     if (spotIndex === anchorIndex) return { ...anchor, spotIndex };
-    const candidate = candidates[centerIndex];
-    if (!candidate) return [];
-    return (
-      fitSpot(photo, pattern, createFlatFit(spotIndex, candidate.toPhoto)) ?? []
-    );
+    // A spot that the locator missed, perhaps behind vanes, may still be where the layout puts it.
+    const toPhoto = candidates[centerIndices[spotIndex] ?? -1]?.toPhoto ?? composeHomographies(anchor.toPhoto, createTranslation(center));
+    return fitSpot(photo, pattern, createFlatFit(spotIndex, toPhoto)) ?? [];
   });
 }
 

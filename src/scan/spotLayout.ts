@@ -9,6 +9,8 @@ export interface LayoutMatch {
   anchorIndex: number;
   /** For each spot, its index in `centers`; -1 for the anchor and for a spot that is not in view. */
   centerIndices: number[];
+  /** For each spot, where the layout puts it. */
+  expectedCenters: Point[];
 }
 
 /** A spot may be this share of its distance from the anchor away from its printed position. */
@@ -52,8 +54,7 @@ export function matchLayout(
         );
         return {
           anchorIndex,
-          centerIndices,
-          matchCount: centerIndices.filter(index => index >= 0).length,
+          centerIndices, expectedCenters, matchCount: centerIndices.filter(index => index >= 0).length,
           roll: Math.abs(angle),
           distance: Math.hypot(
             ...expectedCenters.map(center => getDistance(center, photoCenter)),

@@ -130,6 +130,14 @@ def draw_sheet(canvas: Canvas, sheet: Sheet, sampler: Sampler) -> None:
             canvas.draw_path([center - offset, center + offset], color, 3 if is_bold else 0.5)
 
 
+def draw_pin(canvas: Canvas, point: complex, sampler: Sampler) -> None:
+    color = sampler.choice([sampler.sample_gray(10, 50), sampler.sample_vivid_color()])
+    head = point + sampler.sample_offset(12)
+    canvas.draw_path([point, head], color, sampler.uniform(10, 22))
+    glint = [end + sampler.sample_offset(2) for end in (point, head)]
+    canvas.draw_path(glint, sampler.sample_gray(60, 220), 1)
+
+
 def draw_corner_details(canvas: Canvas, sheet: Sheet, sampler: Sampler) -> None:
     """Draw logos, lettering and pins, none of which is an arrow."""
     inset = sheet.half_size - (1 + 1j) * sampler.uniform(15, 50)
@@ -143,8 +151,6 @@ def draw_corner_details(canvas: Canvas, sheet: Sheet, sampler: Sampler) -> None:
             canvas.draw_text(
                 text, corner - 20 + sampler.sample_offset(10), sampler.uniform(4, 18), color
             )
-        pin = corner + sampler.sample_offset(8)
-        color = sampler.choice([sampler.sample_gray(10, 50), sampler.sample_vivid_color()])
-        head = pin + sampler.sample_offset(9)
-        canvas.draw_path([pin, head], color, sampler.uniform(10, 22))
-        canvas.draw_path([head, head + sampler.sample_offset(3)], sampler.sample_gray(90, 220), 1)
+        draw_pin(canvas, corner + sampler.sample_offset(8), sampler)
+    for _ in range(sampler.choice([0, 0, 8])):
+        draw_pin(canvas, sheet.center + sampler.sample_direction() * inset.real, sampler)

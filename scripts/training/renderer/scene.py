@@ -78,7 +78,7 @@ def draw_wear(canvas: Canvas, scene: Scene, butt_color: Color, sampler: Sampler)
     sheet = scene.sheets[0]
     spot_centers = sheet.spot_centers
     wear = PaperWear(canvas, butt_color, sampler)
-    spread = sheet.spot_radius * sampler.uniform(0.15, 0.55)
+    spread = sheet.spot_radius * sampler.uniform(0.15, 0.8)
     hole_radius = sampler.uniform(1.6, 3.8)
     has_pen_marks = sampler.sample_flag(0.08)
     for _ in range(scene.hole_count):

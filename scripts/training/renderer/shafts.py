@@ -8,6 +8,8 @@ from .arrows import NOCK_LENGTH, Arrow, Viewpoint
 from .canvas import Canvas
 from .sampling import Sampler, scale_color
 
+NOCK_DISK_COUNT = 10
+
 
 def sample_reflection(
     surroundings: Canvas, tip: complex, offsets: MatLike, across: MatLike
@@ -84,20 +86,29 @@ def draw_shaft(
     canvas.pixels[rows, columns] = np.clip(behind + (color - behind) * coverage[:, None], 0, 255)
 
 
+def draw_nock(layer: Canvas, arrow: Arrow, camera: Viewpoint, sampler: Sampler) -> None:
+    """Draw a stack of disks: an optional bushing, the body, then the two prongs."""
+    style = arrow.style
+    bushing_color = sampler.choice([style.nock_color, sampler.sample_gray(120, 250)])
+    for step in range(NOCK_DISK_COUNT):
+        height = arrow.length - NOCK_LENGTH * (1 - step / (NOCK_DISK_COUNT - 1))
+        center = arrow.project_axis(camera, height)
+        radius = style.radius * camera.get_magnification(height) * sampler.uniform(0.95, 1.15)
+        paint = bushing_color if step == 0 else style.nock_color
+        color = (*scale_color(paint, sampler.uniform(0.7, 1.1)), 255)
+        if step < NOCK_DISK_COUNT / 2:
+            layer.draw_circle(center, radius, color)
+        else:
+            layer.draw_circle(center + arrow.roll * radius * 0.65, radius * 0.4, color)
+            layer.draw_circle(center - arrow.roll * radius * 0.65, radius * 0.4, color)
+
+
 def draw_fletching(layer: Canvas, arrow: Arrow, camera: Viewpoint, sampler: Sampler) -> None:
     style = arrow.style
     for outline, color in zip(arrow.project_vanes(camera), style.vane_colors, strict=True):
         layer.fill_polygon(outline, (*scale_color(color, sampler.uniform(0.65, 1.05)), 255))
         layer.draw_path(outline, (*scale_color(color, sampler.uniform(0.7, 1.1)), 255), 1.2)
-    for step in range(5):
-        height = arrow.length - NOCK_LENGTH * (1 - step / 4)
-        radius = style.radius * camera.get_magnification(height) * sampler.uniform(0.9, 1.15)
-        color = scale_color(style.nock_color, sampler.uniform(0.7, 1.1))
-        layer.draw_circle(arrow.project_axis(camera, height), radius, (*color, 255))
-    nock = arrow.project_axis(camera, arrow.length)
-    groove = arrow.roll * style.radius * camera.get_magnification(arrow.length) * 0.8
-    color = scale_color(style.nock_color, sampler.uniform(0.4, 0.9))
-    layer.draw_path([nock - groove, nock + groove], (*color, 255), abs(groove) * 0.5)
+    draw_nock(layer, arrow, camera, sampler)
 
 
 def draw_arrows(

@@ -4,7 +4,7 @@ import cv2
 import numpy as np
 from cv2.typing import MatLike
 
-from .arrows import Viewpoint
+from .arrows import Arrow, Viewpoint
 from .canvas import Canvas, list_corners
 from .faces import DESIGN_WEIGHTS, DESIGNS, sample_sheet
 from .lighting import simulate_camera
@@ -28,6 +28,23 @@ def sample_tips(canvas: Canvas, camera: Viewpoint, sampler: Sampler) -> list[com
         spread = sampler.uniform(4, 12) * count**0.5
         tips = tips[2:] + [center + sampler.sample_offset(spread) for _ in range(count)]
     return tips
+
+
+def list_visible_arrows(scene: Scene) -> list[Arrow]:
+    """Leave out tips behind vanes, whose labels would teach the detector to mark vanes."""
+    vanes = [
+        np.array([(point.real, point.imag) for point in vane], np.float32)
+        for arrow in scene.arrows
+        for vane in arrow.project_vanes(scene.camera)
+    ]
+    return [
+        arrow
+        for arrow in scene.arrows
+        if all(
+            cv2.pointPolygonTest(vane, (arrow.tip.real, arrow.tip.imag), False) < 0
+            for vane in vanes
+        )
+    ]
 
 
 def render_tile(seed: int) -> tuple[MatLike, list[list[float]]]:
@@ -57,8 +74,8 @@ def render_tile(seed: int) -> tuple[MatLike, list[list[float]]]:
     )
     tile = Canvas(image, origin + (1 + 1j) * (0.5 / scale - 0.5 / canvas.scale), scale)
 
+    arrows = list_visible_arrows(scene)
     # A close-up leaves part of the face outside the photo, which the warp fills with black.
-    arrows = scene.arrows
     if sampler.sample_flag(0.08):
         normal = sampler.sample_direction()
         edge = center + normal * tile.extent * sampler.uniform(0.05, 0.4)
