@@ -13,9 +13,14 @@ export interface ScanTiming {
   javaScriptMs: number;
 }
 
-async function timeScan(photoPath: string, request: ScanRequest): Promise<ScanTiming> {
+async function timeScan(
+  photoPath: string,
+  request: ScanRequest,
+): Promise<ScanTiming> {
   let nativeMs = 0;
-  function timeNativeCalls<Args extends unknown[], Result>(call: (...args: Args) => Promise<Result>): (...args: Args) => Promise<Result> {
+  function timeNativeCalls<Args extends unknown[], Result>(
+    call: (...args: Args) => Promise<Result>,
+  ): (...args: Args) => Promise<Result> {
     return async (...args) => {
       const startMs = performance.now();
       const result = await call(...args);
@@ -26,7 +31,11 @@ async function timeScan(photoPath: string, request: ScanRequest): Promise<ScanTi
   const totalMs = await measureDurationMs(async () => {
     const photo = await timeNativeCalls(nodeScanRuntime.decodePhoto)(photoPath);
     const readBitmap = timeNativeCalls(photo.readBitmap);
-    await scanPhoto({ ...photo, readBitmap }, request, timeNativeCalls(nodeScanRuntime.runModel));
+    await scanPhoto(
+      { ...photo, readBitmap },
+      request,
+      timeNativeCalls(nodeScanRuntime.runModel),
+    );
   });
   return { totalMs, javaScriptMs: totalMs - nativeMs };
 }
@@ -37,7 +46,8 @@ async function main(): Promise<void> {
   const { request, photoPaths } = parseScanOptions(process.argv.slice(2));
   const samples: ScanTiming[] = [];
   while (samples.length < MIN_SAMPLE_COUNT) {
-    for (const photoPath of photoPaths) samples.push(await timeScan(photoPath, request));
+    for (const photoPath of photoPaths)
+      samples.push(await timeScan(photoPath, request));
   }
   const median: ScanTiming = {
     totalMs: getMedian(samples.map(sample => sample.totalMs)),

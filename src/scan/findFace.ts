@@ -3,10 +3,15 @@ import { getDistance, ORIGIN } from '../archery/geometry';
 import type { Point } from '../archery/session';
 import type { ModelRunner, PixelSource, Size } from '../services/scan';
 import { getLongerSide, type ScaledPhoto } from './bitmap';
-import { readScaledPhoto } from './detectTips';
+import { readScaledPhoto } from './detectorView';
 import { getFacePattern, type FacePattern } from './facePattern';
 import { fitSpot } from './fitSpot';
-import { composeHomographies, createTranslation, getScale, transformPoint } from './homography';
+import {
+  composeHomographies,
+  createTranslation,
+  getScale,
+  transformPoint,
+} from './homography';
 import { locateSpots, type SpotCandidate } from './locateSpots';
 import { createFlatFit, type SpotFit } from './spotFit';
 import { matchLayout } from './spotLayout';
@@ -53,7 +58,9 @@ function fitSheet(
   return expectedCenters.flatMap((center, spotIndex) => {
     if (spotIndex === anchorIndex) return { ...anchor, spotIndex };
     // A spot that the locator missed, perhaps behind vanes, may still be where the layout puts it.
-    const toPhoto = candidates[centerIndices[spotIndex] ?? -1]?.toPhoto ?? composeHomographies(anchor.toPhoto, createTranslation(center));
+    const toPhoto =
+      candidates[centerIndices[spotIndex] ?? -1]?.toPhoto ??
+      composeHomographies(anchor.toPhoto, createTranslation(center));
     return fitSpot(photo, pattern, createFlatFit(spotIndex, toPhoto)) ?? [];
   });
 }

@@ -1,6 +1,7 @@
 import type { Face } from '../archery/face';
 import type { ModelRunner, PixelSource } from '../services/scan';
-import { detectTips, readScaledPhoto, type Tip } from './detectTips';
+import { readScaledPhoto } from './detectorView';
+import { detectTips, type Tip } from './detectTips';
 import { getFacePattern } from './facePattern';
 import { findFace, type FoundFace } from './findFace';
 import { fitSpot } from './fitSpot';

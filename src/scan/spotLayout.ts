@@ -54,7 +54,9 @@ export function matchLayout(
         );
         return {
           anchorIndex,
-          centerIndices, expectedCenters, matchCount: centerIndices.filter(index => index >= 0).length,
+          centerIndices,
+          expectedCenters,
+          matchCount: centerIndices.filter(index => index >= 0).length,
           roll: Math.abs(angle),
           distance: Math.hypot(
             ...expectedCenters.map(center => getDistance(center, photoCenter)),
