@@ -11,7 +11,8 @@ import { createThemedStyles, MIN_TOUCH_SIZE, RADII } from '../../../theme';
 const MAX_FONT_SCALE = 1.3;
 
 interface Props {
-  cards: Session[];
+  /** `label` replaces the guest's name. */
+  cards: (Session & { label?: string })[];
   selectedId: string;
   onSelect(sessionId: string): void;
 }
@@ -43,7 +44,7 @@ export function ArcherTabs({
             style={[styles.tab, isSelected && styles.selected]}
           >
             <AppText variant="caption" {...textProps} style={styles.text}>
-              {card.guest?.name ?? t('transfer.guests.me')}
+              {card.label ?? card.guest?.name ?? t('transfer.guests.me')}
             </AppText>
             <AppText variant="label" {...textProps} style={styles.text}>
               {computeTotals(card).total}
