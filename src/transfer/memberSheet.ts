@@ -77,9 +77,10 @@ export function readMemberSheet(text: string): MemberSheet | null {
   if (!table || table.header.some(cell => /.@./.test(cell))) {
     return null;
   }
-  const headerText = table.header.join();
+  // A ruled line such as "-----" normalizes to the empty string.
+  const ignoredLines = ['', normalizeName(table.header.join())];
   const rows = [...table.rows].filter(
-    ({ cells }) => cells.join() !== headerText,
+    ({ cells }) => !ignoredLines.includes(normalizeName(cells.join())),
   );
   const columns = matchMemberColumns(table.header);
   return rows.length > 0 ? { headerRow: table.headerRow, rows, columns } : null;
@@ -105,7 +106,10 @@ function parseLine(
   function readCell(field: MemberField): string {
     const index = columns[field];
     const cell = index === null ? '' : (cells[index] ?? '');
-    return cell.normalize('NFC').replace(/\s+/g, ' ');
+    return cell
+      .normalize('NFKC')
+      .replace(/[\s\p{Cc}]+/gu, ' ')
+      .trim();
   }
 
   const input = {

@@ -28,6 +28,8 @@ test.each([
   ],
   ['empty rows', `${HEADER}\n\n${ROWS.join('\n,,,\n')}\n , ,,\n`],
   ['a repeated header', `${HEADER}\n${ROWS.join(`\n${HEADER}\n`)}`],
+  ['a ruled line', `${CLEAN_FILE}\n-----,-----`],
+  ['full-width letters', CLEAN_FILE.replace('Seniors', 'Ｓｅｎｉｏｒｓ')],
   ['a byte-order mark', `\uFEFF${CLEAN_FILE}`],
   ['decomposed accents', CLEAN_FILE.normalize('NFD')],
   ['accented headings', CLEAN_FILE.replace(HEADER, 'Nom,Courriel,Équipe,Rôle')],

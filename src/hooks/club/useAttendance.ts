@@ -11,6 +11,9 @@ import { useAccount } from '../useAccount';
 import { useApiQuery } from '../useApiQuery';
 import { usePendingWrites } from '../usePendingWrites';
 
+/** Brings in the marks of other coaches. */
+const POLL_INTERVAL_MS = 15_000;
+
 interface Attendance {
   rosterQuery: UseQueryResult<unknown>;
   marksQuery: UseQueryResult<unknown>;
@@ -28,7 +31,11 @@ export function useAttendance(
   const rosterQuery = useApiQuery(getRoster, {
     params: { clubId: params.clubId },
   });
-  const marksQuery = useApiQuery(getAttendance, { params });
+  const marksQuery = useApiQuery(
+    getAttendance,
+    { params },
+    { refetchInterval: POLL_INTERVAL_MS },
+  );
   const pendingChanges = usePendingWrites(
     markAttendance,
     marksQuery.dataUpdatedAt,

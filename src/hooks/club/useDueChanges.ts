@@ -7,7 +7,11 @@ import {
   type Due,
   type DueChange,
 } from '../../archery/club/dues';
-import { changeDue, type MemberDues } from '../../contract/clubDues';
+import {
+  changeDue,
+  type DuesQuery,
+  type MemberDues,
+} from '../../contract/clubDues';
 import type { Club } from '../../contract/clubs';
 import type { RouteInput } from '../../contract/route';
 import { useAccount } from '../useAccount';
@@ -49,14 +53,22 @@ function applyWrite(
   };
 }
 
-/** Changes dues through the outbox. `dataUpdatedAt` is that of the query whose rows are shown. */
-export function useDueChanges(club: Club, dataUpdatedAt: number): DueChanges {
+/** Changes dues through the outbox. `dataUpdatedAt` and `periodRange` are those of the query on screen. */
+export function useDueChanges(
+  club: Club,
+  dataUpdatedAt: number,
+  periodRange?: Pick<DuesQuery, 'from' | 'to'>,
+): DueChanges {
   const { t } = useTranslation();
   const { outbox } = useAccount();
   const requestConfirmation = useConfirmation();
   const formatAmount = useAmountFormat(club.currency);
   const pendingWrites = usePendingWrites(changeDue, dataUpdatedAt).filter(
     write => write.params.clubId === club.id,
+  );
+  const visibleWrites = pendingWrites.filter(
+    ({ params: { period } }) =>
+      !periodRange || (period >= periodRange.from && period <= periodRange.to),
   );
 
   function enqueueChange(
@@ -77,7 +89,7 @@ export function useDueChanges(club: Club, dataUpdatedAt: number): DueChanges {
   return {
     pendingCount: pendingWrites.length,
     applyPendingChanges: member =>
-      pendingWrites
+      visibleWrites
         .filter(write => write.params.memberId === member.id)
         .reduce(applyWrite, member),
     enqueueChange,

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { leaveClub } from '../../contract/clubJoining';
 import { deleteClub, type Club } from '../../contract/clubs';
 import { useUser } from '../useAccount';
+import { useToast } from '../useToast';
 import { useConfirmedMutation } from './useConfirmedMutation';
 
 export function useLeaveClub(club: Club): {
@@ -9,6 +10,7 @@ export function useLeaveClub(club: Club): {
   confirmDeletion(): void;
 } {
   const { t } = useTranslation();
+  const { showToast } = useToast();
   // Both can clear the user's verified badge.
   const { refreshUser } = useUser();
   const requestLeaving = useConfirmedMutation(leaveClub, refreshUser);
@@ -17,14 +19,16 @@ export function useLeaveClub(club: Club): {
 
   return {
     confirmLeaving: () =>
-      requestLeaving(
-        { params },
-        {
-          title: t('club.home.leaveTitle', { club: club.name }),
-          message: t('club.home.leaveMessage'),
-          confirmLabel: t('club.home.leave'),
-        },
-      ),
+      club.isOwner
+        ? showToast(t('club.errors.ownerMustStay'))
+        : requestLeaving(
+            { params },
+            {
+              title: t('club.home.leaveTitle', { club: club.name }),
+              message: t('club.home.leaveMessage'),
+              confirmLabel: t('club.home.leave'),
+            },
+          ),
     confirmDeletion: () =>
       requestDeletion(
         { params },

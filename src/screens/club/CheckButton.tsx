@@ -1,6 +1,7 @@
 import { Check, type LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import {
   createThemedStyles,
@@ -18,6 +19,8 @@ interface Props {
   checkedTone?: 'success' | 'error';
   /** Replaces the icon while unchecked. */
   uncheckedContent?: ReactNode;
+  /** Shown above the icon. */
+  caption?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -29,6 +32,7 @@ export function CheckButton({
   icon: Icon = Check,
   checkedTone = 'success',
   uncheckedContent,
+  caption,
   style,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -41,6 +45,15 @@ export function CheckButton({
       onPress={() => onPress()}
       style={[styles.button, isChecked && styles[checkedTone], style]}
     >
+      {caption !== undefined && (
+        <AppText
+          tone="muted"
+          allowFontScaling={false}
+          style={[styles.caption, isChecked && styles.checkedCaption]}
+        >
+          {caption}
+        </AppText>
+      )}
       {isChecked ? (
         <Icon size={22} strokeWidth={3} color={colors.background} />
       ) : (
@@ -54,13 +67,15 @@ const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     button: {
       width: 48,
-      height: MIN_TOUCH_SIZE,
+      minHeight: MIN_TOUCH_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: RADII.chip,
       borderWidth: 1,
       borderColor: colors.border,
     },
+    caption: { fontSize: 11, lineHeight: 14 },
+    checkedCaption: { color: colors.background },
     success: { backgroundColor: colors.success, borderColor: colors.success },
     error: { backgroundColor: colors.error, borderColor: colors.error },
   }),

@@ -1,31 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, type TextTone } from '../../components/AppText';
-
-export interface Figure {
-  label: string;
-  value: string;
-  tone?: TextTone;
-}
+import { Figure, type FigureProps } from '../../components/Figure';
 
 /** A row of labeled figures, which wraps when they are long. */
-export function Figures({ figures }: { figures: Figure[] }): ReactElement {
+export function Figures({ figures }: { figures: FigureProps[] }): ReactElement {
   return (
     <View style={styles.row}>
-      {figures.map(({ label, value, tone }) => (
-        <View
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label}: ${value}`}
-          style={styles.figure}
-        >
-          <AppText variant="figure" tone={tone}>
-            {value}
-          </AppText>
-          <AppText variant="caption" tone="muted">
-            {label}
-          </AppText>
+      {figures.map(figure => (
+        <View key={figure.label} style={styles.column}>
+          <Figure alignment="center" {...figure} />
         </View>
       ))}
     </View>
@@ -34,5 +17,5 @@ export function Figures({ figures }: { figures: Figure[] }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  figure: { flexGrow: 1, minWidth: '20%', alignItems: 'center' },
+  column: { flexGrow: 1, minWidth: '20%' },
 });

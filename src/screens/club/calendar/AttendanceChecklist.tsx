@@ -96,12 +96,6 @@ export function AttendanceChecklist({ params, teamId }: Props): ReactElement {
         {...refreshProps}
         header={
           <>
-            {marksQuery.isError && (
-              <Banner
-                icon={CloudUpload}
-                message={t('club.attendance.offline')}
-              />
-            )}
             <Card>
               <Figures
                 figures={COUNTED_STATUSES.map(status => ({
@@ -121,6 +115,10 @@ export function AttendanceChecklist({ params, teamId }: Props): ReactElement {
           />
         )}
       />
+      {/* Below the list, so that a dropped connection moves no row under the thumb. */}
+      {marksQuery.isError && (
+        <Banner icon={CloudUpload} message={t('club.attendance.offline')} />
+      )}
       <Button
         variant="secondary"
         label={t('club.attendance.markRestAbsent')}

@@ -114,7 +114,9 @@ export function AssignmentScreen({
                 status={assignee.status}
                 progress={getAssigneeProgress(t, assignment, assignee)}
                 onPress={() =>
-                  navigation.navigate('Person', { userId: assignee.userId })
+                  navigation.navigate('PersonSessions', {
+                    userId: assignee.userId,
+                  })
                 }
               />
             )}

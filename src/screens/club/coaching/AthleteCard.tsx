@@ -8,12 +8,14 @@ import { roundByCode } from '../../../archery/rounds';
 import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
+import { Figure, type FigureProps } from '../../../components/Figure';
+import { ListRow } from '../../../components/ListRow';
 import { Row } from '../../../components/Row';
 import { Touchable } from '../../../components/Touchable';
 import type { SquadAthlete } from '../../../contract/clubCoaching';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTheme } from '../../../theme';
-import { Figures, type Figure } from '../Figures';
+import { Figures } from '../Figures';
 
 const UNKNOWN_VALUE = '–';
 
@@ -22,7 +24,7 @@ interface Props {
   athlete: SquadAthlete;
 }
 
-function formatTrend(recentScores: number[]): Omit<Figure, 'label'> {
+function formatTrend(recentScores: number[]): Omit<FigureProps, 'label'> {
   const change = computeScoreChange(recentScores);
   if (change === null) {
     return { value: UNKNOWN_VALUE };
@@ -49,16 +51,29 @@ export function AthleteCard({
     ? roundByCode(mainRound.roundCode).name
     : t('club.squad.noRounds');
 
-  function openAthlete(): void {
-    if (userId === null) {
-      navigation.navigate('ClubMember', { clubId, memberId: id });
-    } else {
-      navigation.navigate('Person', { userId });
-    }
+  const attendanceFigure = {
+    label: t('club.squad.attendance'),
+    value: markedCount > 0 ? `${presentCount}/${markedCount}` : UNKNOWN_VALUE,
+  };
+
+  if (userId === null) {
+    return (
+      <ListRow
+        title={name}
+        subtitle={t('club.noAccount')}
+        leading={<Avatar name={name} />}
+        trailing={<Figure alignment="center" {...attendanceFigure} />}
+        onPress={() =>
+          navigation.navigate('ClubMember', { clubId, memberId: id })
+        }
+      />
+    );
   }
 
   return (
-    <Touchable onPress={openAthlete}>
+    <Touchable
+      onPress={() => navigation.navigate('PersonSessions', { userId })}
+    >
       <Card>
         <Row style={styles.identity}>
           <Avatar name={name} />
@@ -67,23 +82,17 @@ export function AthleteCard({
               {name}
             </AppText>
             <AppText variant="caption" tone="muted">
-              {userId === null ? t('club.noAccount') : roundName}
+              {roundName}
             </AppText>
           </View>
           <ChevronRight size={20} color={colors.muted} />
         </Row>
         <Figures
           figures={[
-            {
-              label: t('club.squad.attendance'),
-              value:
-                markedCount > 0
-                  ? `${presentCount}/${markedCount}`
-                  : UNKNOWN_VALUE,
-            },
+            attendanceFigure,
             {
               label: t('club.squad.arrows'),
-              value: userId === null ? UNKNOWN_VALUE : formatNumber(arrowCount),
+              value: formatNumber(arrowCount),
             },
             {
               label: t('club.squad.best'),

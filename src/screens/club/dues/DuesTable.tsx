@@ -57,18 +57,21 @@ export function DuesTable({
     0,
   );
   const periods = summary.periods.slice(firstIndex, firstIndex + columnCount);
+  const range = {
+    from: periods[0]?.period ?? '',
+    to: periods.at(-1)?.period ?? '',
+  };
 
   const query = usePagedQuery(listDues, {
     params: { clubId: club.id },
     query: {
-      from: periods[0]?.period ?? '',
-      to: periods.at(-1)?.period ?? '',
+      ...range,
       teamId: teamId ?? undefined,
       filter,
       search,
     },
   });
-  const changes = useDueChanges(club, query.dataUpdatedAt);
+  const changes = useDueChanges(club, query.dataUpdatedAt, range);
   const refreshProps = usePullToRefresh(() =>
     Promise.all([query.refetch(), refetchSummary()]),
   );

@@ -52,11 +52,22 @@ export function DuesTableHeader({
   periods,
   children,
 }: TableProps & { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
   const { formatDate } = useFormat();
   const formatAmount = useAmountFormat(club.currency);
   return (
     <View style={styles.row}>
-      <View style={styles.headerControls}>{children}</View>
+      <View style={styles.headerControls}>
+        {children}
+        <AppText
+          variant="caption"
+          tone="muted"
+          numberOfLines={1}
+          style={styles.headerLabel}
+        >
+          {t('club.dues.owed')}
+        </AppText>
+      </View>
       {periods.map(balance => (
         <View key={balance.period} style={styles.cell}>
           <CellText
@@ -80,7 +91,7 @@ function DueToggle({
   period,
 }: MemberProps & { period: string }): ReactElement {
   const { t } = useTranslation();
-  const { formatMonth } = useFormat();
+  const { formatDate, formatMonth } = useFormat();
   const formatAmount = useAmountFormat(club.currency);
   const due = member.dues.find(candidate => candidate.period === period);
   if (!due || due.amount === 0) {
@@ -99,6 +110,7 @@ function DueToggle({
         name: member.name ?? t('club.deletedMember'),
         period: formatMonth(period),
       })}
+      caption={formatDate(period, { month: 'short' })}
       isChecked={status === 'paid'}
       uncheckedContent={
         <CellText
@@ -161,7 +173,8 @@ const styles = StyleSheet.create({
     paddingLeft: 0,
     paddingRight: 8,
   },
-  headerControls: { flex: 1, flexDirection: 'row' },
+  headerControls: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  headerLabel: { flex: 1, paddingTop: 18, textAlign: 'right' },
   member: {
     flex: 1,
     minHeight: 60,

@@ -5,6 +5,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { ListRow } from '../../../components/ListRow';
 import { PagedList } from '../../../components/PagedList';
+import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
 import { listMembers } from '../../../contract/clubMembers';
 import type { Club } from '../../../contract/clubs';
@@ -49,13 +50,13 @@ export function MemberList({ club, teamId }: Props): ReactElement {
             }
             leading={<Avatar name={member.name} />}
             trailing={
-              <>
+              <Row testID="member-status">
                 {member.isVerified && <VerifiedTick />}
                 <Badge
                   label={t(`club.roles.${member.role}`)}
                   tone={member.role === 'athlete' ? 'muted' : 'link'}
                 />
-              </>
+              </Row>
             }
             onPress={() =>
               navigation.navigate('ClubMember', {

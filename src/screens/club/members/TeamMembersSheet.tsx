@@ -24,6 +24,43 @@ interface Props {
   onClose(): void;
 }
 
+function MemberToggleRow({
+  club,
+  teamId,
+  member,
+}: Omit<Props, 'onClose'> & { member: Member }): ReactElement {
+  const { t } = useTranslation();
+  const { mutate, variables, isError, isPending } =
+    useApiMutation(updateMember);
+  // Shows the choice before the roster is fetched again.
+  const shownTeamId =
+    variables && !isError ? (variables.body.teamId ?? null) : member.teamId;
+  const isInTeam = shownTeamId === teamId;
+
+  function toggleMember(): void {
+    if (!isPending) {
+      mutate({
+        params: { clubId: club.id, memberId: member.id },
+        body: { teamId: isInTeam ? null : teamId },
+      });
+    }
+  }
+
+  return (
+    <ListRow
+      title={member.name}
+      subtitle={getTeamName(club, shownTeamId) ?? t('club.teams.none')}
+      trailing={
+        <CheckButton
+          label={member.name}
+          isChecked={isInTeam}
+          onPress={toggleMember}
+        />
+      }
+    />
+  );
+}
+
 /** A checklist of the whole club. Each tap is saved at once. */
 export function TeamMembersSheet({
   club,
@@ -33,14 +70,6 @@ export function TeamMembersSheet({
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = useApiQuery(getRoster, { params: { clubId: club.id } });
-  const update = useApiMutation(updateMember);
-
-  function toggleMember(member: Member): void {
-    update.mutate({
-      params: { clubId: club.id, memberId: member.id },
-      body: { teamId: member.teamId === teamId ? null : teamId },
-    });
-  }
 
   return (
     <Sheet
@@ -56,19 +85,13 @@ export function TeamMembersSheet({
           <List
             data={members.filter(({ name }) => matchesSearch(name, searchText))}
             keyExtractor={member => member.id}
-            renderItem={({ item: member }) => (
-              <ListRow
-                title={member.name}
-                subtitle={
-                  getTeamName(club, member.teamId) ?? t('club.teams.none')
-                }
-                trailing={
-                  <CheckButton
-                    label={member.name}
-                    isChecked={member.teamId === teamId}
-                    onPress={() => toggleMember(member)}
-                  />
-                }
+            // The key keeps a recycled row from showing another member's mutation.
+            renderItem={({ item }) => (
+              <MemberToggleRow
+                key={item.id}
+                club={club}
+                teamId={teamId}
+                member={item}
               />
             )}
           />
