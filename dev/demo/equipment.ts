@@ -1,26 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import type { BowSetupDetails } from '../../src/archery/equipment';
-import { putBowSetup, putSightMark } from '../../src/contract/equipment';
-import type { Demo, DemoAccount } from './demoAccounts';
-
-async function seedSetup(
-  account: DemoAccount,
-  details: BowSetupDetails,
-  readingsByMeters: Record<number, number>,
-): Promise<void> {
-  const params = { id: randomUUID() };
-  await account.call(putBowSetup, { params, body: details });
-  for (const [meters, reading] of Object.entries(readingsByMeters)) {
-    await account.call(putSightMark, {
-      params,
-      body: { distance: Number(meters), unit: 'm', reading },
-    });
-  }
-}
+import { createBowSetup } from '../server/bowSetups';
+import type { Demo } from './demoAccounts';
 
 export async function seedEquipment({ logins }: Demo): Promise<void> {
   await Promise.all([
-    seedSetup(
+    createBowSetup(
       logins.athlete,
       {
         name: 'Competition recurve',
@@ -30,7 +13,7 @@ export async function seedEquipment({ logins }: Demo): Promise<void> {
       },
       { 18: 1.35, 30: 2.7, 50: 5.45, 70: 8.6 },
     ),
-    seedSetup(
+    createBowSetup(
       logins.athlete,
       {
         name: 'Indoor recurve',
@@ -40,7 +23,7 @@ export async function seedEquipment({ logins }: Demo): Promise<void> {
       },
       { 18: 3.1, 25: 4.25 },
     ),
-    seedSetup(
+    createBowSetup(
       logins.beginner,
       {
         name: 'Club barebow',
