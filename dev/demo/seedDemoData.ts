@@ -5,10 +5,12 @@ import { createDemoAccounts } from './demoAccounts';
 import { seedEquipment } from './equipment';
 import { seedProAthlete } from './pro';
 import { seedSessions } from './sessions';
+import { seedTransfers } from './transfer';
 
 const SEED_STEPS = [
   seedEquipment,
   seedSessions,
+  seedTransfers,
   seedClubs,
   seedProAthlete,
   seedCounter,
