@@ -9,7 +9,9 @@ import { useSaveTrainingData } from '../../../hooks/useSaveTrainingData';
 import { createRestoreTarget } from '../../../stores/trainingData';
 import { planRestore } from '../../../transfer/backup/planRestore';
 import type { BackupFile } from '../../../transfer/backup/readBackup';
-import { CountsCard, RowProblemList, SaveAction } from './PreviewParts';
+import { CountsCard } from './CountsCard';
+import { RowProblemList } from './RowProblemList';
+import { SaveAction } from './SaveAction';
 
 interface Props {
   fileName: string;

@@ -7,10 +7,12 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useImportPreview } from '../../../hooks/useImportPreview';
 import { useSaveTrainingData } from '../../../hooks/useSaveTrainingData';
 import type { ScoreFile } from '../../../transfer/import/scoreFile';
+import { CountsCard } from './CountsCard';
 import { ImportQuestions } from './ImportQuestions';
 import { NameMatches } from './NameMatches';
-import { CountsCard, RowProblemList, SaveAction } from './PreviewParts';
 import { ProgressCard } from './ProgressCard';
+import { RowProblemList } from './RowProblemList';
+import { SaveAction } from './SaveAction';
 
 interface Props {
   fileName: string;
