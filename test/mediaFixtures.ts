@@ -12,7 +12,9 @@ export function readVideo(fileName: string) {
 }
 
 export function createImage(width = 400, height = 300) {
-  return sharp({ create: { width, height, channels: 3, background: '#3B8F4A' } });
+  return sharp({
+    create: { width, height, channels: 3, background: '#3B8F4A' },
+  });
 }
 
 export function createPhoto() {

@@ -11,8 +11,11 @@ import {
   type VideoCodec,
 } from 'mediabunny';
 import { isVideoTooLong } from '../../src/contract/media';
-import { ApiError } from '../http/apiError';
-import { createUnsupportedMediaError, createVideoTooLongError } from './errors';
+import {
+  createUnsupportedMediaError,
+  createVideoTooLongError,
+  isParserError,
+} from './errors';
 import type { MediaProperties } from './tables';
 
 const VIDEO_CODECS: (VideoCodec | null)[] = ['avc', 'hevc', 'vp9', 'av1'];
@@ -88,8 +91,7 @@ export async function convertVideo(
   try {
     return await convertInput(input, outputPath);
   } catch (error) {
-    // A failed system call, such as a write to a full disk, is not the file's fault.
-    if (error instanceof ApiError || 'syscall' in Object(error)) {
+    if (!isParserError(error)) {
       throw error;
     }
     throw createUnsupportedMediaError(

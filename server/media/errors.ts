@@ -28,3 +28,8 @@ export function createVideoTooLongError(): ApiError {
     { field },
   );
 }
+
+/** The multipart and video parsers report bad input as plain errors. A failed system call, as on a full disk, is not one. */
+export function isParserError(error: unknown): boolean {
+  return !(error instanceof ApiError) && !('syscall' in Object(error));
+}

@@ -20,6 +20,12 @@ export const mediaModule: ServerModule = {
       limits: MULTIPART_LIMITS,
       throwFileSizeLimit: false,
     });
+    app.addHook('onError', async (request, reply) => {
+      // The unread rest of a refused upload would hold the connection open.
+      if (request.isMultipart() && !request.raw.complete) {
+        reply.header('connection', 'close');
+      }
+    });
     app.get(
       '/media/:id',
       {

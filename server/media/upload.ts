@@ -10,7 +10,7 @@ import type { ServerContext } from '../context';
 import { ApiError, createInvalidRequestError } from '../http/apiError';
 import { convertPhoto, isPhotoFile } from './convertPhoto';
 import { convertVideo } from './convertVideo';
-import { createFileTooLargeError } from './errors';
+import { createFileTooLargeError, isParserError } from './errors';
 import {
   createUploadDirectory,
   deleteDirectory,
@@ -47,17 +47,19 @@ async function requireUploadQuota(
   }
 }
 
-/** Returns whether the whole file fitted in the size limit. */
 async function writeFilePart(
   request: FastifyRequest,
   filePath: string,
-): Promise<boolean> {
+): Promise<void> {
   const part = await request.file();
   if (!part) {
-    throw new Error('no file part');
+    throw createInvalidRequestError('body.file', 'is missing');
   }
+  // The parser would otherwise read and discard the rest of an oversized file.
+  part.file.once('limit', () =>
+    part.file.destroy(createFileTooLargeError(maxVideoMegabytes)),
+  );
   await pipeline(part.file, createWriteStream(filePath));
-  return !part.file.truncated;
 }
 
 async function receiveFile(
@@ -67,17 +69,11 @@ async function receiveFile(
   if (Number(request.headers['content-length']) > MAX_BODY_BYTES) {
     throw createFileTooLargeError(maxVideoMegabytes);
   }
-  const isComplete = await writeFilePart(request, filePath).catch(
-    (error: NodeJS.ErrnoException) => {
-      // The multipart parser reports a malformed or interrupted body as a plain error.
-      throw error.syscall
-        ? error
-        : createInvalidRequestError('body.file', error.message);
-    },
-  );
-  if (!isComplete) {
-    throw createFileTooLargeError(maxVideoMegabytes);
-  }
+  await writeFilePart(request, filePath).catch((error: Error) => {
+    throw isParserError(error)
+      ? createInvalidRequestError('body.file', error.message)
+      : error;
+  });
 }
 
 /** The insert locks the user's row, so an account deletion cannot miss the file. */

@@ -1,13 +1,26 @@
 import type { SocialClient } from '../../../dev/server/socialClient';
 import { listNearbyPeople } from '../../../src/contract/discover';
-import { updateProfile, USER_ROLES, type Profile, type UserRole } from '../../../src/contract/users';
+import {
+  updateProfile,
+  USER_ROLES,
+  type Profile,
+  type UserRole,
+} from '../../../src/contract/users';
 import { setUpSocialServer } from './support';
 
 const { server, signUp } = setUpSocialServer();
 
-beforeEach(() => server.db.updateTable('users').set({ latitude: null, longitude: null }).execute());
+beforeEach(() =>
+  server.db
+    .updateTable('users')
+    .set({ latitude: null, longitude: null })
+    .execute(),
+);
 
-function signUpAt([lat, lon]: readonly [number, number], profile?: Partial<Profile>) {
+function signUpAt(
+  [lat, lon]: readonly [number, number],
+  profile?: Partial<Profile>,
+) {
   return signUp({ locationGeo: { lat, lon }, ...profile });
 }
 
@@ -25,12 +38,17 @@ test.each([
   ['across the North Pole', [89.9, 10], [89.9, -170], 22],
   ['a quarter turn around the South Pole', [-89.9, 0], [-89.9, 90], 16],
   ['from the pole itself', [90, 0], [89, 123], 111],
-] as const)('the distance %s is right', async (_name, origin, destination, expectedKm) => {
-  const viewer = await signUpAt(origin);
-  await signUpAt(destination);
+] as const)(
+  'the distance %s is right',
+  async (_name, origin, destination, expectedKm) => {
+    const viewer = await signUpAt(origin);
+    await signUpAt(destination);
 
-  expect(await listNearby(viewer)).toMatchObject([{ distanceKm: expectedKm }]);
-});
+    expect(await listNearby(viewer)).toMatchObject([
+      { distanceKm: expectedKm },
+    ]);
+  },
+);
 
 test('people on both sides of the date line are ordered by distance', async () => {
   const viewer = await signUpAt([0, 179.9]);
@@ -38,7 +56,9 @@ test('people on both sides of the date line are ordered by distance', async () =
     await signUpAt([0, longitude]);
   }
 
-  expect((await listNearby(viewer)).map(({ distanceKm }) => distanceKm)).toEqual([22, 33, 56, 111]);
+  expect(
+    (await listNearby(viewer)).map(({ distanceKm }) => distanceKm),
+  ).toEqual([22, 33, 56, 111]);
 });
 
 test('nobody beyond 500 km is listed', async () => {
@@ -53,7 +73,9 @@ test('the referee filter lists only referees', async () => {
   const viewer = await signUpAt([52, 0]);
   await Promise.all(USER_ROLES.map(role => signUpAt([52.1, 0], { role })));
 
-  expect(await listNearby(viewer, 'referee')).toMatchObject([{ person: { role: 'referee' } }]);
+  expect(await listNearby(viewer, 'referee')).toMatchObject([
+    { person: { role: 'referee' } },
+  ]);
 });
 
 test('a junior is not listed, even with an open account and a location', async () => {
@@ -72,7 +94,9 @@ test('a person who opts out is no longer listed', async () => {
 });
 
 test('a caller without a saved location cannot supply one in the request', async () => {
-  const { error } = await (await signUp()).send(listNearbyPeople, { query: { lat: 52, lon: 0 } });
+  const { error } = await (
+    await signUp()
+  ).send(listNearbyPeople, { query: { lat: 52, lon: 0 } });
 
   expect(error?.key).toBe('profile.errors.discoverOptInRequired');
 });
@@ -82,9 +106,12 @@ test.each([
   [[52.24, 0.1], { lat: 52.225, lon: 0.125 }],
   [[-0.01, -180], { lat: -0.025, lon: -179.975 }],
   [[90, 180], { lat: 89.975, lon: 179.975 }],
-] as const)('the map area of %j is the center of its grid cell', async (location, expectedArea) => {
-  const viewer = await signUpAt(location);
-  await signUpAt(location);
+] as const)(
+  'the map area of %j is the center of its grid cell',
+  async (location, expectedArea) => {
+    const viewer = await signUpAt(location);
+    await signUpAt(location);
 
-  expect(await listNearby(viewer)).toMatchObject([{ area: expectedArea }]);
-});
+    expect(await listNearby(viewer)).toMatchObject([{ area: expectedArea }]);
+  },
+);

@@ -26,7 +26,9 @@ test.each<[string, RegExp, string]>([
   ['another file', /media\/[^?]+/, `media/${randomUUID()}`],
   ['a short signature', /signature=.*/, 'signature=ab'],
 ])('a URL with %s is refused', async (_name, pattern, replacement) => {
-  expect((await fetchMedia(url.replace(pattern, replacement))).status).toBe(403);
+  expect((await fetchMedia(url.replace(pattern, replacement))).status).toBe(
+    403,
+  );
 });
 
 test('a URL is refused after 30 minutes', async () => {
@@ -37,7 +39,10 @@ test('a URL is refused after 30 minutes', async () => {
 
 test('a URL that was signed before a block stops working', async () => {
   const [author, viewer] = [await signUp(), await signUp()];
-  const { media } = await fetchPost(viewer, await author.addPost(await createPhoto()));
+  const { media } = await fetchPost(
+    viewer,
+    await author.addPost(await createPhoto()),
+  );
 
   await author.call(blockPerson, { params: { id: viewer.userId } });
 
@@ -55,12 +60,19 @@ test.each<[string, number, number | undefined]>([
   const response = await fetchMedia(url, { range });
 
   expect(response.status).toBe(206);
-  expect(response.headers.get('content-range')).toBe(`bytes ${firstIndex}-${firstIndex + expectedBytes.length - 1}/${storedBytes.length}`);
+  expect(response.headers.get('content-range')).toBe(
+    `bytes ${firstIndex}-${firstIndex + expectedBytes.length - 1}/${storedBytes.length}`,
+  );
   expect(Buffer.from(await response.arrayBuffer())).toEqual(expectedBytes);
 });
 
 test('a range past the end gets 416 with the size', async () => {
-  const { status, headers } = await fetchMedia(url, { range: 'bytes=99999999-' });
+  const { status, headers } = await fetchMedia(url, {
+    range: 'bytes=99999999-',
+  });
 
-  expect([status, headers.get('content-range')]).toEqual([416, `bytes */${storedBytes.length}`]);
+  expect([status, headers.get('content-range')]).toEqual([
+    416,
+    `bytes */${storedBytes.length}`,
+  ]);
 });

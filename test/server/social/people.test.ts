@@ -1,6 +1,19 @@
 import type { SocialClient } from '../../../dev/server/socialClient';
-import { approveFollower, blockPerson, followPerson, getProfile, listFollows, removeFollower, searchPeople, unblockPerson, type FollowList } from '../../../src/contract/people';
-import { getSharedSession, listSharedSessions } from '../../../src/contract/sharedSessions';
+import {
+  approveFollower,
+  blockPerson,
+  followPerson,
+  getProfile,
+  listFollows,
+  removeFollower,
+  searchPeople,
+  unblockPerson,
+  type FollowList,
+} from '../../../src/contract/people';
+import {
+  getSharedSession,
+  listSharedSessions,
+} from '../../../src/contract/sharedSessions';
 import { updateProfile } from '../../../src/contract/users';
 import { createPhoto } from '../../mediaFixtures';
 import { readAllPages, saveRound, setUpSocialServer } from './support';
@@ -11,8 +24,17 @@ function fetchProfile(viewer: SocialClient, owner: SocialClient) {
   return viewer.call(getProfile, { params: { id: owner.userId } });
 }
 
-async function listFollowIds(viewer: SocialClient, owner: SocialClient, list: FollowList) {
-  const people = await readAllPages(cursor => viewer.call(listFollows, { params: { id: owner.userId, list }, query: { cursor } }));
+async function listFollowIds(
+  viewer: SocialClient,
+  owner: SocialClient,
+  list: FollowList,
+) {
+  const people = await readAllPages(cursor =>
+    viewer.call(listFollows, {
+      params: { id: owner.userId, list },
+      query: { cursor },
+    }),
+  );
   return people.map(person => person.id);
 }
 
@@ -22,7 +44,10 @@ test('following an open account needs no approval, and counts once', async () =>
   await follower.call(followPerson, { params: { id: owner.userId } });
   await follower.call(followPerson, { params: { id: owner.userId } });
 
-  expect(await fetchProfile(follower, owner)).toMatchObject({ relationship: 'following', details: { followerCount: 1 } });
+  expect(await fetchProfile(follower, owner)).toMatchObject({
+    relationship: 'following',
+    details: { followerCount: 1 },
+  });
 });
 
 describe("a junior's account", () => {
@@ -35,8 +60,14 @@ describe("a junior's account", () => {
   });
 
   test('is private by default, so following it is a request', async () => {
-    expect(await fetchProfile(requester, junior)).toMatchObject({ isPrivate: true, relationship: 'requested', details: null });
-    expect(await listFollowIds(junior, junior, 'requests')).toEqual([requester.userId]);
+    expect(await fetchProfile(requester, junior)).toMatchObject({
+      isPrivate: true,
+      relationship: 'requested',
+      details: null,
+    });
+    expect(await listFollowIds(junior, junior, 'requests')).toEqual([
+      requester.userId,
+    ]);
   });
 
   test('cannot be opened by the requester approving', async () => {
@@ -50,7 +81,10 @@ describe("a junior's account", () => {
 
     await junior.call(removeFollower, { params: { id: requester.userId } });
 
-    expect(await fetchProfile(requester, junior)).toMatchObject({ relationship: 'none', details: null });
+    expect(await fetchProfile(requester, junior)).toMatchObject({
+      relationship: 'none',
+      details: null,
+    });
   });
 
   test("is left out of other people's follower lists", async () => {
@@ -59,7 +93,9 @@ describe("a junior's account", () => {
     await junior.followAccount(coach);
 
     expect(await listFollowIds(requester, coach, 'followers')).toEqual([]);
-    expect(await listFollowIds(coach, coach, 'followers')).toEqual([junior.userId]);
+    expect(await listFollowIds(coach, coach, 'followers')).toEqual([
+      junior.userId,
+    ]);
   });
 });
 
@@ -71,17 +107,28 @@ test('a block ends following in both directions, also after unblocking', async (
   await first.call(blockPerson, { params: { id: second.userId } });
   await first.call(unblockPerson, { params: { id: second.userId } });
 
-  expect(await fetchProfile(first, second)).toMatchObject({ relationship: 'none', details: { followerCount: 0, followingCount: 0 } });
+  expect(await fetchProfile(first, second)).toMatchObject({
+    relationship: 'none',
+    details: { followerCount: 0, followingCount: 0 },
+  });
 });
 
 test('followers who followed at the same instant page without gaps', async () => {
   const owner = await signUp();
-  const followers = await Promise.all(Array.from({ length: 52 }, () => server.signUp()));
-  await Promise.all(followers.map(follower => follower.call(followPerson, { params: { id: owner.userId } })));
+  const followers = await Promise.all(
+    Array.from({ length: 52 }, () => server.signUp()),
+  );
+  await Promise.all(
+    followers.map(follower =>
+      follower.call(followPerson, { params: { id: owner.userId } }),
+    ),
+  );
 
   const listedIds = await listFollowIds(owner, owner, 'followers');
 
-  expect(listedIds.toSorted()).toEqual(followers.map(follower => follower.userId).toSorted());
+  expect(listedIds.toSorted()).toEqual(
+    followers.map(follower => follower.userId).toSorted(),
+  );
 });
 
 test('a new profile photo deletes the file of the previous one', async () => {
@@ -91,30 +138,52 @@ test('a new profile photo deletes the file of the previous one', async () => {
   await owner.setPhoto(await createPhoto());
   await server.runQueuedJobs();
 
-  expect((await listMediaPaths()).filter(path => path.startsWith(`${owner.userId}/`))).toHaveLength(1);
+  expect(
+    (await listMediaPaths()).filter(path =>
+      path.startsWith(`${owner.userId}/`),
+    ),
+  ).toHaveLength(1);
 });
 
 describe('shared sessions', () => {
   test('page latest first', async () => {
     const owner = await signUp();
-    const shotDates = Array.from({ length: 31 }, (_, index) => `2026-12-${String(index + 1).padStart(2, '0')}`);
+    const shotDates = Array.from(
+      { length: 31 },
+      (_, index) => `2026-12-${String(index + 1).padStart(2, '0')}`,
+    );
     for (const shotDate of shotDates) {
       await saveRound(owner, { shotDate });
     }
 
-    const sessions = await readAllPages(cursor => owner.call(listSharedSessions, { params: { id: owner.userId }, query: { cursor } }));
+    const sessions = await readAllPages(cursor =>
+      owner.call(listSharedSessions, {
+        params: { id: owner.userId },
+        query: { cursor },
+      }),
+    );
 
-    expect(sessions.map(session => session.shotDate)).toEqual(shotDates.toReversed());
+    expect(sessions.map(session => session.shotDate)).toEqual(
+      shotDates.toReversed(),
+    );
   });
 
   test("leave out a guest's card", async () => {
     const [owner, viewer] = [await signUp(), await signUp()];
     const { sessionId: hostSessionId } = await saveRound(owner);
 
-    const { sessionId } = await saveRound(owner, { origin: 'guest', guest: { name: 'Ada', hostSessionId } });
+    const { sessionId } = await saveRound(owner, {
+      origin: 'guest',
+      guest: { name: 'Ada', hostSessionId },
+    });
 
-    expect((await fetchProfile(viewer, owner)).recentSessions).toMatchObject([{ id: hostSessionId }]);
-    expect((await viewer.send(getSharedSession, { params: { id: sessionId } })).status).toBe(404);
+    expect((await fetchProfile(viewer, owner)).recentSessions).toMatchObject([
+      { id: hostSessionId },
+    ]);
+    expect(
+      (await viewer.send(getSharedSession, { params: { id: sessionId } }))
+        .status,
+    ).toBe(404);
   });
 });
 
@@ -123,7 +192,15 @@ describe('search', () => {
 
   beforeAll(async () => {
     searcher = await signUp();
-    for (const displayName of ['Lucía Ferrer', 'Işıl Yılmaz', '한서연', 'Seo-yeon Han', 'Anna Annesley', 'Ольга Петрова', "Niamh O'Neill"]) {
+    for (const displayName of [
+      'Lucía Ferrer',
+      'Işıl Yılmaz',
+      '한서연',
+      'Seo-yeon Han',
+      'Anna Annesley',
+      'Ольга Петрова',
+      "Niamh O'Neill",
+    ]) {
       await signUp({ displayName });
     }
   });
@@ -152,8 +229,13 @@ describe('search', () => {
   test('follows a change of name', async () => {
     const archer = await signUp({ displayName: 'Zofia Nowak' });
 
-    await archer.call(updateProfile, { body: { displayName: 'Zofia Kowalska' } });
+    await archer.call(updateProfile, {
+      body: { displayName: 'Zofia Kowalska' },
+    });
 
-    expect([await findNames('nowak'), await findNames('kowal')]).toEqual([[], ['Zofia Kowalska']]);
+    expect([await findNames('nowak'), await findNames('kowal')]).toEqual([
+      [],
+      ['Zofia Kowalska'],
+    ]);
   });
 });

@@ -1,10 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import type { SocialClient } from '../../../dev/server/socialClient';
-import { createComment, createPost, deletePost, listFeed, listPersonPosts, type AttachmentInput } from '../../../src/contract/feed';
+import {
+  createComment,
+  createPost,
+  deletePost,
+  listFeed,
+  listPersonPosts,
+  type AttachmentInput,
+} from '../../../src/contract/feed';
 import { createStory } from '../../../src/contract/stories';
 import { createPhoto } from '../../mediaFixtures';
 import { buildFinishedSession } from '../../sessionFactory';
-import { fetchPost, getRelativeMediaPath, listFeedIds, readAllPages, saveRound, setUpSocialServer } from './support';
+import {
+  fetchPost,
+  getRelativeMediaPath,
+  listFeedIds,
+  readAllPages,
+  saveRound,
+  setUpSocialServer,
+} from './support';
 
 const { server, signUp, listMediaPaths } = setUpSocialServer();
 let author: SocialClient;
@@ -46,7 +60,11 @@ describe('the home feed', () => {
     const ownRound = await saveRound(viewer);
     const expectedIds = [];
     for (let index = 0; index < 40; index++) {
-      expectedIds.unshift(await (index % 5 === 0 ? viewer.addPost(ownRound) : author.addPost(round)));
+      expectedIds.unshift(
+        await (index % 5 === 0
+          ? viewer.addPost(ownRound)
+          : author.addPost(round)),
+      );
     }
 
     const posts = await readAllPages(async cursor => {
@@ -61,15 +79,26 @@ describe('the home feed', () => {
 
 describe('a session card', () => {
   test("shows the session's totals", async () => {
-    const { sessionCard } = await fetchPost(viewer, await author.addPost(round));
+    const { sessionCard } = await fetchPost(
+      viewer,
+      await author.addPost(round),
+    );
 
-    expect(sessionCard).toMatchObject({ roundCode: 'wa720_70', total: 648, maxTotal: 720, nineCount: 72, average: 9 });
+    expect(sessionCard).toMatchObject({
+      roundCode: 'wa720_70',
+      total: 648,
+      maxTotal: 720,
+      nineCount: 72,
+      average: 9,
+    });
   });
 
   test('follows a correction of the session', async () => {
     const postId = await author.addPost(round);
 
-    await author.saveSession(buildFinishedSession('wa720_70', '8', { id: round.sessionId }));
+    await author.saveSession(
+      buildFinishedSession('wa720_70', '8', { id: round.sessionId }),
+    );
 
     expect((await fetchPost(viewer, postId)).sessionCard?.total).toBe(576);
   });
@@ -83,7 +112,10 @@ describe('a session card', () => {
   });
 
   test("cannot show another user's session", async () => {
-    const { status } = await viewer.send(createPost, buildPostInput({ kind: 'session', ...round }));
+    const { status } = await viewer.send(
+      createPost,
+      buildPostInput({ kind: 'session', ...round }),
+    );
 
     expect(status).toBe(404);
   });
@@ -92,36 +124,65 @@ describe('a session card', () => {
 test('retries with one id post once, also concurrently and with a new upload', async () => {
   const input = buildPostInput(await uploadAttachment(author));
 
-  await Promise.all([author.call(createPost, input), author.call(createPost, input)]);
-  await author.call(createPost, { ...buildPostInput(await uploadAttachment(author)), params: input.params });
+  await Promise.all([
+    author.call(createPost, input),
+    author.call(createPost, input),
+  ]);
+  await author.call(createPost, {
+    ...buildPostInput(await uploadAttachment(author)),
+    params: input.params,
+  });
 
-  const { items } = await author.call(listPersonPosts, { params: { id: author.userId }, query: {} });
+  const { items } = await author.call(listPersonPosts, {
+    params: { id: author.userId },
+    query: {},
+  });
   expect(items.map(post => post.id)).toEqual([input.params.id]);
 });
 
 test("a post cannot use another user's upload", async () => {
-  const { status } = await viewer.send(createPost, buildPostInput(await uploadAttachment(author)));
+  const { status } = await viewer.send(
+    createPost,
+    buildPostInput(await uploadAttachment(author)),
+  );
 
   expect(status).toBe(404);
 });
 
-test.each([createPost, createStory, createComment])('$path requires the accepted terms', async route => {
-  const newcomer = await server.signUp();
-  const body = { caption: '', durationH: 24, attachment: { kind: 'session', ...round }, text: 'Nice', postId: await author.addPost(round) };
+test.each([createPost, createStory, createComment])(
+  '$path requires the accepted terms',
+  async route => {
+    const newcomer = await server.signUp();
+    const body = {
+      caption: '',
+      durationH: 24,
+      attachment: { kind: 'session', ...round },
+      text: 'Nice',
+      postId: await author.addPost(round),
+    };
 
-  const { error } = await newcomer.send(route, { params: { id: randomUUID() }, body });
+    const { error } = await newcomer.send(route, {
+      params: { id: randomUUID() },
+      body,
+    });
 
-  expect(error?.key).toBe('feed.errors.termsRequired');
-});
+    expect(error?.key).toBe('feed.errors.termsRequired');
+  },
+);
 
 test('deleting a post deletes its file', async () => {
-  const { id, media } = await fetchPost(author, await author.addPost(await createPhoto()));
+  const { id, media } = await fetchPost(
+    author,
+    await author.addPost(await createPhoto()),
+  );
 
   await author.call(deletePost, { params: { id } });
   await server.runQueuedJobs();
 
   expect(await listFeedIds(viewer)).not.toContain(id);
-  expect(await listMediaPaths()).not.toContain(getRelativeMediaPath(author, media!.id));
+  expect(await listMediaPaths()).not.toContain(
+    getRelativeMediaPath(author, media!.id),
+  );
 });
 
 test('only the author may delete a post', async () => {

@@ -1,8 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import type { SocialClient } from '../../../dev/server/socialClient';
-import { createComment, deleteComment, listComments, listReactors } from '../../../src/contract/feed';
+import {
+  createComment,
+  deleteComment,
+  listComments,
+  listReactors,
+} from '../../../src/contract/feed';
 import { blockPerson } from '../../../src/contract/people';
-import { fetchPost, readAllPages, saveRound, setUpSocialServer } from './support';
+import {
+  fetchPost,
+  readAllPages,
+  saveRound,
+  setUpSocialServer,
+} from './support';
 
 const { signUp } = setUpSocialServer();
 let author: SocialClient;
@@ -15,12 +25,17 @@ beforeEach(async () => {
 });
 
 async function listCommentTexts(viewer: SocialClient) {
-  const comments = await readAllPages(cursor => viewer.call(listComments, { params: post, query: { cursor } }));
+  const comments = await readAllPages(cursor =>
+    viewer.call(listComments, { params: post, query: { cursor } }),
+  );
   return comments.map(comment => comment.text);
 }
 
 async function listReactions(viewer: SocialClient) {
-  const { items } = await viewer.call(listReactors, { params: post, query: {} });
+  const { items } = await viewer.call(listReactors, {
+    params: post,
+    query: {},
+  });
   return items.map(({ person, emoji }) => [person.displayName, emoji]);
 }
 
@@ -30,14 +45,20 @@ describe('a reaction', () => {
     await friend.setReaction(post, '🔥');
 
     expect(await listReactions(author)).toEqual([['Kenji', '🔥']]);
-    expect(await fetchPost(friend, post.id)).toMatchObject({ reactionCount: 1, ownEmoji: '🔥' });
+    expect(await fetchPost(friend, post.id)).toMatchObject({
+      reactionCount: 1,
+      ownEmoji: '🔥',
+    });
   });
 
   test('can be removed', async () => {
     await friend.setReaction(post, '👏');
     await friend.setReaction(post, null);
 
-    expect(await fetchPost(friend, post.id)).toMatchObject({ reactionCount: 0, ownEmoji: null });
+    expect(await fetchPost(friend, post.id)).toMatchObject({
+      reactionCount: 0,
+      ownEmoji: null,
+    });
   });
 });
 
@@ -49,19 +70,31 @@ describe('a comment', () => {
     ['1,001 characters', 'a'.repeat(1001), 400],
     ['no characters', '', 400],
     ['only spaces', ' \n ', 400],
-  ])('of %s is judged by the length rule', async (_name, text, expectedStatus) => {
-    const { status } = await friend.send(createComment, { params: { id: randomUUID() }, body: { postId: post.id, text } });
+  ])(
+    'of %s is judged by the length rule',
+    async (_name, text, expectedStatus) => {
+      const { status } = await friend.send(createComment, {
+        params: { id: randomUUID() },
+        body: { postId: post.id, text },
+      });
 
-    expect(status).toBe(expectedStatus);
-  });
+      expect(status).toBe(expectedStatus);
+    },
+  );
 
   test('that is sent twice is stored once', async () => {
-    const input = { params: { id: randomUUID() }, body: { postId: post.id, text: 'Good end' } };
+    const input = {
+      params: { id: randomUUID() },
+      body: { postId: post.id, text: 'Good end' },
+    };
 
     await friend.call(createComment, input);
     await friend.call(createComment, input);
 
-    expect(await fetchPost(author, post.id)).toMatchObject({ commentCount: 1, latestComment: { name: 'Kenji', text: 'Good end' } });
+    expect(await fetchPost(author, post.id)).toMatchObject({
+      commentCount: 1,
+      latestComment: { name: 'Kenji', text: 'Good end' },
+    });
   });
 
   test.each([
@@ -72,13 +105,18 @@ describe('a comment', () => {
 
     await getCaller().call(deleteComment, { params: { id } });
 
-    expect(await fetchPost(author, post.id)).toMatchObject({ commentCount: 0, latestComment: null });
+    expect(await fetchPost(author, post.id)).toMatchObject({
+      commentCount: 0,
+      latestComment: null,
+    });
   });
 
   test('cannot be deleted by anyone else', async () => {
     const id = await friend.addComment(post.id, 'Good end');
 
-    expect((await (await signUp()).send(deleteComment, { params: { id } })).status).toBe(403);
+    expect(
+      (await (await signUp()).send(deleteComment, { params: { id } })).status,
+    ).toBe(403);
   });
 });
 
@@ -91,16 +129,29 @@ test('comments page newest first', async () => {
   expect(await listCommentTexts(author)).toEqual(texts.toReversed());
 });
 
-test.each(['blocker', 'blocked'])("a block hides responses on a third person's post from the %s", async viewerSide => {
-  const viewer = await signUp();
-  await friend.addComment(post.id, 'Good end');
-  await friend.setReaction(post, '👏');
-  const [blocker, blocked] = viewerSide === 'blocker' ? [viewer, friend] : [friend, viewer];
+test.each(['blocker', 'blocked'])(
+  "a block hides responses on a third person's post from the %s",
+  async viewerSide => {
+    const viewer = await signUp();
+    await friend.addComment(post.id, 'Good end');
+    await friend.setReaction(post, '👏');
+    const [blocker, blocked] =
+      viewerSide === 'blocker' ? [viewer, friend] : [friend, viewer];
 
-  await blocker.call(blockPerson, { params: { id: blocked.userId } });
+    await blocker.call(blockPerson, { params: { id: blocked.userId } });
 
-  expect(await listCommentTexts(viewer)).toEqual([]);
-  expect(await listReactions(viewer)).toEqual([]);
-  expect(await fetchPost(viewer, post.id)).toMatchObject({ commentCount: 0, reactionCount: 0, recentEmojis: [], latestComment: null });
-  expect(await fetchPost(author, post.id)).toMatchObject({ commentCount: 1, reactionCount: 1, recentEmojis: ['👏'] });
-});
+    expect(await listCommentTexts(viewer)).toEqual([]);
+    expect(await listReactions(viewer)).toEqual([]);
+    expect(await fetchPost(viewer, post.id)).toMatchObject({
+      commentCount: 0,
+      reactionCount: 0,
+      recentEmojis: [],
+      latestComment: null,
+    });
+    expect(await fetchPost(author, post.id)).toMatchObject({
+      commentCount: 1,
+      reactionCount: 1,
+      recentEmojis: ['👏'],
+    });
+  },
+);
