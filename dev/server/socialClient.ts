@@ -18,7 +18,7 @@ import { createStory, type StoryDurationH } from '../../src/contract/stories';
 import type { AccountClient, RawResponse } from './apiClient';
 
 /** The bytes of a photo or video, or a session of the account. */
-type Content = Buffer | { sessionId: string };
+export type Content = Buffer | { sessionId: string };
 
 /** An account with shortcuts for the social routes. Each `add` method resolves to the new id. */
 export interface SocialClient extends AccountClient {
