@@ -1,10 +1,12 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { settings } from '../../app.json';
 import type { Services } from '../services/services';
+import { AreaMap } from './AreaMap';
 import { billing } from './billing';
 import { DatePicker } from './DatePicker';
 import { connectivity, device, geolocation } from './device';
 import { dialogs } from './dialogs';
+import { draftFiles } from './draftFiles';
 import { files } from './files';
 import { lockScreenCounter } from './lockScreenCounter';
 import { mediaPicker } from './mediaPicker';
@@ -15,6 +17,7 @@ import { printer } from './printer';
 import { signIn } from './signIn';
 import { speech } from './speech';
 import { tokenStore } from './tokenStore';
+import { VideoPlayer } from './VideoPlayer';
 
 export const phoneServices: Services = {
   apiUrl: settings.apiUrl,
@@ -28,9 +31,12 @@ export const phoneServices: Services = {
   mediaPicker,
   scanRuntime,
   files,
+  draftFiles,
   printer,
   dialogs,
   DatePicker,
+  VideoPlayer,
+  AreaMap,
   clock,
   notifier,
   lockScreenCounter,
