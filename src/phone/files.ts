@@ -1,6 +1,6 @@
 import {
+  appendFile,
   CachesDirectoryPath,
-  readFile,
   stat,
   unlink,
   writeFile,
@@ -12,8 +12,15 @@ import {
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import Share from 'react-native-share';
-import { FileTooLargeError, type Files } from '../services/files';
+import {
+  FileTooLargeError,
+  type ExportedFile,
+  type Files,
+} from '../services/files';
+import { FileFormatError } from '../transfer/fileFormatError';
 import { hasErrorCode } from './nativeError';
+
+const WRITE_CHUNK_LENGTH = 65_536;
 
 async function pickDocument(): Promise<DocumentPickerResponse | null> {
   try {
@@ -46,6 +53,31 @@ function assertFileSize(sizeBytes: number, maxBytes: number): void {
   }
 }
 
+/** `fetch` decodes natively. react-native-fs decodes in JavaScript, which freezes the app on a long file. */
+async function readText(path: string): Promise<string> {
+  const response = await fetch(`file://${encodeURI(path)}`);
+  const text: string | null | undefined = await response.text();
+  // iOS gives no text for invalid UTF-8; Android substitutes U+FFFD.
+  if (typeof text !== 'string') {
+    throw new FileFormatError('notText');
+  }
+  return text;
+}
+
+/** react-native-fs encodes in JavaScript too. Chunks end at line breaks, so none splits a character. */
+async function writeInChunks(
+  path: string,
+  { content, encoding }: ExportedFile,
+): Promise<void> {
+  await writeFile(path, '');
+  for (let offset = 0; offset < content.length;) {
+    const newlineOffset = content.indexOf('\n', offset + WRITE_CHUNK_LENGTH);
+    const endOffset = newlineOffset < 0 ? content.length : newlineOffset;
+    await appendFile(path, content.slice(offset, endOffset), encoding);
+    offset = endOffset;
+  }
+}
+
 export const files: Files = {
   async pickTextFile(maxBytes) {
     const document = await pickDocument();
@@ -57,18 +89,18 @@ export const files: Files = {
     try {
       // A cloud provider may not know the size before the download.
       assertFileSize((await stat(path)).size, maxBytes);
-      return { name: document.name ?? '', text: await readFile(path, 'utf8') };
+      return { name: document.name ?? '', text: await readText(path) };
     } finally {
       await unlink(path);
     }
   },
-  async shareFile({ name, mimeType, content, encoding }) {
+  async shareFile(file) {
     // react-native-share parses the path as a URL without escaping it.
-    const path = `${CachesDirectoryPath}/${name.replace(/[\s/\\:?#%]+/g, '-')}`;
-    await writeFile(path, content, encoding);
+    const path = `${CachesDirectoryPath}/${file.name.replace(/[\s/\\:?#%]+/g, '-')}`;
+    await writeInChunks(path, file);
     await Share.open({
       url: `file://${path}`,
-      type: mimeType,
+      type: file.mimeType,
       failOnCancel: false,
     });
   },

@@ -1,4 +1,4 @@
-import { readFile, stat, unlink } from '@dr.pogodin/react-native-fs';
+import { appendFile, stat, unlink } from '@dr.pogodin/react-native-fs';
 import { pick } from '@react-native-documents/picker';
 import Share from 'react-native-share';
 import { files } from '../../phone/files';
@@ -6,7 +6,7 @@ import { FileTooLargeError } from '../../services/files';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
-  readFile: jest.fn(async (path: string) => `text of ${path}`),
+  appendFile: jest.fn(),
   stat: jest.fn(),
   unlink: jest.fn(),
   writeFile: jest.fn(),
@@ -22,23 +22,26 @@ jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation(async url => new Response(`text of ${url}`));
   (pick as jest.Mock).mockResolvedValue([
     { uri: 'content://1', name: 'scores.csv', size: null },
   ]);
   (stat as jest.Mock).mockResolvedValue({ size: 100 });
 });
 
-test('reads a picked file from its decoded path', async () => {
+test('reads a picked file from its local copy', async () => {
   expect(await files.pickTextFile(100)).toEqual({
     name: 'scores.csv',
-    text: 'text of /app cache/import',
+    text: 'text of file:///app%20cache/import',
   });
 });
 
 test('an oversized file of unstated size is deleted unread', async () => {
   await expect(files.pickTextFile(99)).rejects.toThrow(FileTooLargeError);
 
-  expect(readFile).not.toHaveBeenCalled();
+  expect(fetch).not.toHaveBeenCalled();
   expect(unlink).toHaveBeenCalledWith('/app cache/import');
 });
 
@@ -59,4 +62,19 @@ test("a shared file's name cannot leave the cache directory or break its URL", a
   expect(Share.open).toHaveBeenCalledWith(
     expect.objectContaining({ url: 'file:///cache/..-WA-70m-1.csv' }),
   );
+});
+
+test('a long file is written whole, in several chunks', async () => {
+  const content = '김🏹,9\n'.repeat(20_000);
+
+  await files.shareFile({
+    name: 'arrows.csv',
+    mimeType: 'text/csv',
+    content,
+    encoding: 'utf8',
+  });
+
+  const chunks = jest.mocked(appendFile).mock.calls.map(([, chunk]) => chunk);
+  expect(chunks).toHaveLength(2);
+  expect(chunks.join('')).toBe(content);
 });
