@@ -18,13 +18,12 @@ const PROGRESS_SQL = sql`
   select case club_assignments.kind
     when 'arrowCount' then sum(arrow_count)
     else max(total) filter (
-      where sessions.round_code = any(club_assignments.counted_round_codes)
-        and (is_rankable or origin = 'paper')
+      where sessions.round_code = any(club_assignments.counted_round_codes) and is_rankable
     )
   end
   from sessions
   where sessions.user_id = member.user_id
-    and origin not in ('guest', 'import')
+    and origin in ('scored', 'competition')
     and started_at between club_assignments.starts_at and club_assignments.due_at
     and finished_at <= club_assignments.due_at
     and shot_date between club_assignments.start_date

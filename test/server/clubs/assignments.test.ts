@@ -8,7 +8,11 @@ import {
 } from '../../../src/contract/clubCoaching';
 import { leaveClub } from '../../../src/contract/clubJoining';
 import { buildAssignment, buildSessionTimes } from '../../clubFactory';
-import { buildFinishedSession, repeatLabel } from '../../sessionFactory';
+import {
+  buildDeclaredSession,
+  buildFinishedSession,
+  repeatLabel,
+} from '../../sessionFactory';
 import { setUpTestServer } from '../harness';
 import { createClubFixture, type ClubFixture } from './clubFixture';
 
@@ -98,6 +102,16 @@ test.each<[string, Partial<Session>]>([
   const readAssignment = await setAssignment({ memberId });
 
   await athlete.saveSession(buildPortsmouth(overrides));
+
+  expect((await readAssignment()).assignees).toMatchObject([{ progress: 0 }]);
+});
+
+test('a paper score does not count', async () => {
+  const readAssignment = await setAssignment({ memberId });
+
+  await athlete.saveSession(
+    buildDeclaredSession('portsmouth', { total: 540 }, IN_TIME),
+  );
 
   expect((await readAssignment()).assignees).toMatchObject([{ progress: 0 }]);
 });
