@@ -5,6 +5,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { ListRow } from '../../../components/ListRow';
 import { PagedList } from '../../../components/PagedList';
+import { VerifiedTick } from '../../../components/people/VerifiedTick';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
 import { listMembers } from '../../../contract/clubMembers';
@@ -14,7 +15,6 @@ import { usePagedQuery } from '../../../hooks/useApiQuery';
 import { joinDetails } from '../../../i18n/archeryLabels';
 import { NoMembers } from '../NoMembers';
 import { getTeamName } from '../TeamPickers';
-import { VerifiedTick } from '../VerifiedTick';
 
 interface Props {
   club: Club;
