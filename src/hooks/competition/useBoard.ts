@@ -1,0 +1,58 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { createBoardView } from '../../api/liveViews';
+import { getBoard, type Board } from '../../contract/competitions';
+import { useAccount } from '../useAccount';
+import { getQueryKey } from '../useApiQuery';
+import { useLiveView } from './useLiveView';
+
+interface LiveBoard {
+  query: UseQueryResult<Board>;
+  isReconnecting: boolean;
+}
+
+export function useBoard(competitionId: string): LiveBoard {
+  const { api, queryClient } = useAccount();
+  const queryKey = useMemo(
+    () => getQueryKey(getBoard, { params: { competitionId } }),
+    [competitionId],
+  );
+  const view = useMemo(
+    () =>
+      createBoardView({
+        getBoard: () => queryClient.getQueryData(queryKey),
+        setBoard: board => queryClient.setQueryData(queryKey, board),
+        refetch: () =>
+          queryClient.invalidateQueries(
+            { queryKey },
+            { throwOnError: true, cancelRefetch: false },
+          ),
+      }),
+    [queryClient, queryKey],
+  );
+
+  async function fetchBoard(signal: AbortSignal): Promise<Board> {
+    const startRevision = view.getRevision();
+    const board = await api.call(
+      getBoard,
+      { params: { competitionId } },
+      { signal },
+    );
+    // Broadcasts during the request can take the cached board past the response.
+    const cachedBoard = queryClient.getQueryData<Board>(queryKey);
+    return cachedBoard &&
+      cachedBoard.revision > Math.max(startRevision, board.revision)
+      ? cachedBoard
+      : board;
+  }
+
+  const query = useQuery({
+    queryKey,
+    queryFn: ({ signal }) => fetchBoard(signal),
+    subscribed: useIsFocused(),
+    // A broadcast already keeps the identity of unchanged entries.
+    structuralSharing: false,
+  });
+  return { query, isReconnecting: useLiveView(competitionId, view) };
+}
