@@ -1,5 +1,6 @@
 import type { DevServer } from '../server/startDevServer';
 import { seedClubs } from './clubs';
+import { seedCompetitions } from './competitions';
 import { seedCounter } from './counter';
 import { createDemoAccounts } from './demoAccounts';
 import { seedEquipment } from './equipment';
@@ -12,6 +13,7 @@ const SEED_STEPS = [
   seedSessions,
   seedTransfers,
   seedClubs,
+  seedCompetitions,
   seedProAthlete,
   seedCounter,
 ];

@@ -16,6 +16,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSessionList } from '../../hooks/useSessionList';
 import { useSyncCounts } from '../../hooks/useSyncCounts';
+import { LiveCardShortcuts } from '../club/competition/card/LiveCardShortcuts';
 import { InProgressCard } from './InProgressCard';
 import { OwnSessionRow } from './OwnSessionRow';
 import { TrainTiles } from './TrainTiles';
@@ -82,6 +83,7 @@ export function TrainScreen(): ReactElement {
         header={
           <>
             <SyncProblemBanner />
+            <LiveCardShortcuts />
             {inProgress && <InProgressCard summary={inProgress} />}
             <TrainTiles />
           </>
