@@ -7,7 +7,7 @@ import type { Point } from './session';
 const HALF_SIDE_RANGE = { min: 0.3, max: 1.1 };
 const MARGIN_FACTOR = 1.1;
 /** The kernel's standard deviation, as a fraction of the group's mean radius. */
-const BANDWIDTH_FRACTION = 0.35;
+const BANDWIDTH_FRACTION = 0.28;
 const MIN_BANDWIDTH_CELLS = 1.5;
 
 /** The square that a heatmap shows: a round face is zoomed to its arrows, and any other is whole. */

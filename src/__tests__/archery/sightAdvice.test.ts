@@ -115,7 +115,7 @@ test('an unmarked distance gives a direction without millimeters', () => {
 });
 
 test('a 3D diagram gives no advice', () => {
-  expect(getAdvice(shootArrows(HIGH_END, { faceCode: '3d' })).verdict).toBe(
+  expect(getAdvice(shootArrows(HIGH_END, { faceCode: 'wa_3d' })).verdict).toBe(
     'unknownScale',
   );
 });

@@ -4,7 +4,7 @@ import { computeMean } from '../sampleStatistics';
 import { SIGNIFICANCE, type TargetFinding } from './finding';
 import { isPositivelyCorrelated } from './randomization';
 import { findStrays } from './strayFinding';
-import type { TargetSample } from './targetSample';
+import { selectTestedArrows, type TargetSample } from './targetSample';
 
 interface Phase {
   kind: 'fade' | 'slowStart';
@@ -44,8 +44,10 @@ function findWeakPhase(
     ? positions.map(({ deviation }) => getDistance(ORIGIN, deviation))
     : scores.map(({ value }) => -value);
   const isWeak = isPositivelyCorrelated(
-    scores.map(score => Number(isInPhase(phase, score))),
-    errors,
+    selectTestedArrows(sample, scores).map(score =>
+      Number(isInPhase(phase, score)),
+    ),
+    selectTestedArrows(sample, errors),
     SIGNIFICANCE[phase.kind] * sample.significanceShare,
   );
   if (!isWeak) return null;

@@ -15,7 +15,7 @@ import {
 } from '../sampleStatistics';
 import { SIGNIFICANCE, type TargetFinding } from './finding';
 import { isSignificant, sampleSign } from './randomization';
-import type { TargetSample } from './targetSample';
+import { selectTestedArrows, type TargetSample } from './targetSample';
 
 const MIN_DRIFT_END_COUNT = 3;
 
@@ -51,7 +51,8 @@ export function findOffCenter({
 }
 
 export function findSpread(sample: TargetSample): TargetFinding | null {
-  const residuals = sample.positions.map(position => position.residual);
+  const positions = selectTestedArrows(sample, sample.positions);
+  const residuals = positions.map(position => position.residual);
   // In a circular group an arrow's axes are exchangeable, and exchanging them negates this.
   const differences = residuals.map(({ x, y }) => y * y - x * x);
   const isElongated = isSignificant(
@@ -80,7 +81,7 @@ export function findSpread(sample: TargetSample): TargetFinding | null {
 
 /** A linear movement of the group's center from the first end to the last. */
 export function findDrift(sample: TargetSample): TargetFinding | null {
-  const { positions, face } = sample;
+  const positions = selectTestedArrows(sample, sample.positions);
   const endIndexes = positions.map(position => position.endIndex);
   if (new Set(endIndexes).size < MIN_DRIFT_END_COUNT) return null;
   const times = subtractMean(endIndexes);
@@ -113,7 +114,7 @@ export function findDrift(sample: TargetSample): TargetFinding | null {
     return { x: x - slope.x * time, y: y - slope.y * time };
   });
   const scale =
-    (Math.max(...endIndexes) - Math.min(...endIndexes)) * face.radiusCm;
+    (Math.max(...endIndexes) - Math.min(...endIndexes)) * sample.face.radiusCm;
   return {
     kind: 'drift',
     driftCm: { x: slope.x * scale, y: slope.y * scale },

@@ -5,8 +5,8 @@ import { computeDotProduct } from '../sampleStatistics';
 /** Returns a uniform number in [0, 1). */
 export type Random = () => number;
 
-/** The number of resamples that would reach the observation if its p-value were exactly the significance level. */
-const CRITICAL_EXCEEDANCE_COUNT = 10;
+/** The observation counts as one of them. */
+const RESAMPLE_COUNT = 4000;
 /** Sums of the same values in another order differ by rounding; they must count as ties. */
 const TIE_TOLERANCE = 1e-9;
 
@@ -26,11 +26,10 @@ export function isSignificant(
   significance: number,
 ): boolean {
   const random = createRandom();
-  const resampleCount = CRITICAL_EXCEEDANCE_COUNT / significance - 1;
-  let exceedanceCount = 0;
-  for (let index = 0; index < resampleCount; index++) {
+  let exceedanceCount = 1;
+  for (let count = 1; count < RESAMPLE_COUNT; count++) {
     if (sampleUnderNull(random) >= observed - TIE_TOLERANCE) exceedanceCount++;
-    if (exceedanceCount === CRITICAL_EXCEEDANCE_COUNT) return false;
+    if (exceedanceCount / RESAMPLE_COUNT > significance) return false;
   }
   return true;
 }

@@ -43,7 +43,7 @@ export interface Review {
 const MAX_FINDING_COUNT = 3;
 /** A fault that costs less rounds to no points. */
 const MIN_POINTS_LOST = 0.5;
-/** As many as a target round has. Each one more divides the significance levels and multiplies the resamples. */
+/** As many as a target round has. More would divide the significance levels too finely to test. */
 const MAX_TARGET_COUNT = 4;
 
 function countArrows({ ends }: TargetGroup): number {

@@ -38,6 +38,20 @@ export interface TargetSample {
   significanceShare: number;
 }
 
+/** Of a whole session. It bounds the cost of the randomization tests. */
+const MAX_TESTED_ARROW_COUNT = 360;
+
+/** All of `arrows`, or an evenly spaced selection where they exceed the sample's share of the limit. */
+export function selectTestedArrows<Item>(
+  { significanceShare }: TargetSample,
+  arrows: Item[],
+): Item[] {
+  const stride = Math.ceil(
+    arrows.length / (MAX_TESTED_ARROW_COUNT * significanceShare),
+  );
+  return arrows.filter((_, index) => index % stride === 0);
+}
+
 function listPositions(
   ends: End[],
   firstEndIndex: number,

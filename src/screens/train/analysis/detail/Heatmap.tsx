@@ -32,7 +32,7 @@ import {
 
 const GRID_SIZE = 48;
 const BYTES_PER_PIXEL = 4;
-const PEAK_OPACITY = 0.85;
+const PEAK_OPACITY = 0.8;
 const DOT_DIAMETER = 3.5;
 const CROSS_ARM_LENGTH = 8;
 const CROSS_LINE_WIDTH = 2.5;
@@ -53,7 +53,9 @@ function createHeatImage(densities: Float32Array): SkImage | null {
   const pixels = new Uint8Array(densities.length * BYTES_PER_PIXEL);
   densities.forEach((density, index) => {
     pixels.set(rgb, index * BYTES_PER_PIXEL);
-    pixels[index * BYTES_PER_PIXEL + 3] = 255 * PEAK_OPACITY * density;
+    // The square root keeps single arrows visible beside a dense group.
+    const opacity = PEAK_OPACITY * Math.sqrt(density);
+    pixels[index * BYTES_PER_PIXEL + 3] = 255 * opacity;
   });
   return Skia.Image.MakeImage(
     {
