@@ -1,4 +1,3 @@
-import { build, preview } from 'vite';
 import { viteConfig } from '../../../dev/vite.config';
 
 /** Builds the browser app for production and serves it on a free port. */
@@ -6,6 +5,8 @@ export async function serveAppBuild(): Promise<{
   url: string;
   close(): Promise<void>;
 }> {
+  // tsx compiles a static import of Vite, which puts calls to its `__name` helper into the bundle.
+  const { build, preview } = await import('vite');
   await build(viteConfig);
   const server = await preview({
     ...viteConfig,
