@@ -23,6 +23,7 @@ import {
   type Entry,
 } from '../../src/contract/competitions';
 import { createNotFoundError } from '../http/apiError';
+import { getTargetOfSlot } from './cardRows';
 import {
   getCurrentMembers,
   getEntry,
@@ -190,7 +191,8 @@ export const entryRoutes = [
     async (scope, { params, body: { slotIndex } }) => {
       requireEditableEntries(scope);
       const entry = await getEntry(scope, params.entryId);
-      const displacedEntries = (await listEntries(scope))
+      const target = await getTargetOfSlot(scope, slotIndex);
+      const displacedEntries = target.cards
         .filter(other => other.slotIndex === slotIndex && other.id !== entry.id)
         .map(other => ({ ...other, slotIndex: entry.slotIndex }));
       const entries = [{ ...entry, slotIndex }, ...displacedEntries];
