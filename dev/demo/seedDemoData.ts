@@ -4,6 +4,7 @@ import { seedCompetitions } from './competitions';
 import { seedCounter } from './counter';
 import { createDemoAccounts } from './demoAccounts';
 import { seedEquipment } from './equipment';
+import { seedFeed } from './feed';
 import { seedProAthlete } from './pro';
 import { seedSessions } from './sessions';
 import { seedTransfers } from './transfer';
@@ -11,6 +12,7 @@ import { seedTransfers } from './transfer';
 const SEED_STEPS = [
   seedEquipment,
   seedSessions,
+  seedFeed,
   seedTransfers,
   seedClubs,
   seedCompetitions,

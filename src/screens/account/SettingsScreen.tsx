@@ -4,6 +4,8 @@ import {
   BowArrow,
   LogOut,
   RefreshCw,
+  ShieldCheck,
+  Trash2,
   UserPen,
 } from 'lucide-react-native';
 import type { ReactElement } from 'react';
@@ -71,10 +73,21 @@ export function SettingsScreen(): ReactElement {
       />
       <SectionTitle title={t('account.accountSection')} />
       <ListRow
+        icon={ShieldCheck}
+        title={t('profile.privacy.title')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
+      <ListRow
         icon={LogOut}
         title={t('account.signOut')}
         trailing={null}
         onPress={requestSignOut}
+      />
+      <ListRow
+        icon={Trash2}
+        title={t('profile.deletion.title')}
+        isDestructive
+        onPress={() => navigation.navigate('DeleteAccount')}
       />
     </Screen>
   );
