@@ -1,7 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { isToday } from 'date-fns/isToday';
-import { parseISO } from 'date-fns/parseISO';
 import { subMinutes } from 'date-fns/subMinutes';
 import { REACTION_EMOJIS, type ReactionTarget } from '../../src/contract/feed';
 import { listSharedSessions } from '../../src/contract/sharedSessions';
@@ -36,12 +34,12 @@ const POSTS: DemoPost[] = [
     comments: [['archer-10', 'My shoulders have nearly forgiven you.']],
   },
   {
-    login: 'archer-5',
+    login: 'referee',
     minutesAgo: 5900,
-    attachment: { svg: drawFletchedArrows(['#FF6A1F', '#F4F4F4']) },
+    attachment: { svg: drawGroup('#19C37D') },
     caption:
-      'Refletched the whole set. Orange, so I can find them in the grass.',
-    reactionCount: 5,
+      'Reminder before the weekend: touch neither the arrows nor the face until every value is written down.',
+    reactionCount: 6,
     comments: [],
   },
   {
@@ -79,12 +77,12 @@ const POSTS: DemoPost[] = [
     comments: [['beginner', 'One day!']],
   },
   {
-    login: 'referee',
+    login: 'archer-5',
     minutesAgo: 320,
-    attachment: { svg: drawGroup('#19C37D') },
+    attachment: { svg: drawFletchedArrows(['#FF6A1F', '#F4F4F4']) },
     caption:
-      'Reminder before the weekend: touch neither the arrows nor the face until every value is written down.',
-    reactionCount: 6,
+      'Refletched the whole set. Orange, so I can find them in the grass.',
+    reactionCount: 5,
     comments: [],
   },
   {
@@ -143,9 +141,7 @@ async function createContent(
       params: { id: author.userId },
       query: {},
     });
-    // Today's sessions are competition cards, which have no arrow positions.
-    const session = items.find(({ shotDate }) => !isToday(parseISO(shotDate)));
-    return { sessionId: session?.id ?? '' };
+    return { sessionId: items[0]?.id ?? '' };
   }
   return renderJpeg(attachment.svg);
 }

@@ -64,7 +64,7 @@ export async function seedPeople({ server }: Demo): Promise<DemoPeople> {
   for (const [followerIndex, follower] of everyone.entries()) {
     const followees = everyone.filter(
       (_, index) =>
-        index !== followerIndex && (index + followerIndex) % 8 !== 6,
+        index !== followerIndex && (index + followerIndex) % 11 !== 10,
     );
     if (follower.identityToken !== 'beginner') {
       await Promise.all(

@@ -6,19 +6,17 @@ import { getCardCounts } from '../../archery/cardCounts';
 import { faceByCode } from '../../archery/faces';
 import type { Point } from '../../archery/session';
 import { AppText } from '../../components/AppText';
+import { Figure } from '../../components/Figure';
 import { createFaceProjection } from '../../components/scoring/faceProjection';
 import { FaceSvg } from '../../components/scoring/FaceSvg';
 import type { SessionCardData } from '../../contract/sharedSessions';
 import { useFormat } from '../../hooks/useFormat';
-import {
-  getSessionTitle,
-  joinDetails,
-  translateLabel,
-} from '../../i18n/archeryLabels';
+import { getSessionTitle, translateLabel } from '../../i18n/archeryLabels';
 import { createThemedStyles, MARK_COLORS, RADII } from '../../theme';
 
 /** The side of the drawing in SVG units. */
 const VIEW_BOX_SIZE = 200;
+const UNKNOWN_COUNT = '–';
 const SINGLE_SPOT = [{ x: 0, y: 0 }];
 
 const MarkedFace = memo(function MarkedFace({
@@ -53,36 +51,18 @@ const MarkedFace = memo(function MarkedFace({
       <Path
         d={dots}
         stroke={MARK_COLORS.arrowMarkEdge}
-        strokeWidth={5.6}
+        strokeWidth={4.4}
         strokeLinecap="round"
       />
       <Path
         d={dots}
         stroke={MARK_COLORS.arrowMark}
-        strokeWidth={4}
+        strokeWidth={3.2}
         strokeLinecap="round"
       />
     </Svg>
   );
 });
-
-function Statistic({
-  label,
-  value,
-}: {
-  label: string;
-  value: string | number | null;
-}): ReactElement | null {
-  const styles = useStyles();
-  return value === null ? null : (
-    <View style={styles.statistic}>
-      <AppText variant="heading">{value}</AppText>
-      <AppText variant="caption" tone="muted" numberOfLines={1}>
-        {label}
-      </AppText>
-    </View>
-  );
-}
 
 interface Props {
   card: SessionCardData;
@@ -111,11 +91,7 @@ export function SessionCard({ card, isTall }: Props): ReactElement {
             {getSessionTitle(t, card)}
           </AppText>
           <View style={styles.score}>
-            <AppText
-              variant="display"
-              maxFontSizeMultiplier={1.2}
-              style={styles.total}
-            >
+            <AppText variant="display" maxFontSizeMultiplier={1.2}>
               {card.total}
             </AppText>
             {card.maxTotal > 0 && (
@@ -123,28 +99,30 @@ export function SessionCard({ card, isTall }: Props): ReactElement {
             )}
           </View>
           <AppText variant="caption" tone="muted">
-            {joinDetails(
-              t(`common.bows.${card.bowType}`),
-              formatDate(card.shotDate),
-            )}
+            {t(`common.bows.${card.bowType}`)}
+          </AppText>
+          <AppText variant="caption" tone="muted">
+            {formatDate(card.shotDate)}
           </AppText>
         </View>
       </View>
-      {card.faceCode !== null && (
+      {card.average !== null && (
         <View style={styles.statistics}>
           {counts.map((count, index) => (
-            <Statistic
+            <Figure
               key={count.field}
+              alignment="center"
               label={
                 translateLabel(t, count) +
                 (counts[index - 1]?.field === 'xCount' ? '+X' : '')
               }
-              value={card[count.field]}
+              value={String(card[count.field] ?? UNKNOWN_COUNT)}
             />
           ))}
-          <Statistic
+          <Figure
+            alignment="center"
             label={t('archery.average')}
-            value={card.average === null ? null : formatNumber(card.average, 2)}
+            value={formatNumber(card.average, 2)}
           />
         </View>
       )}
@@ -160,9 +138,9 @@ const useStyles = createThemedStyles(colors =>
       borderRadius: RADII.control,
       backgroundColor: colors.background,
     },
-    row: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+    row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
     column: { alignItems: 'center', gap: 16 },
-    face: { width: '46%', aspectRatio: 1 },
+    face: { width: '44%', aspectRatio: 1 },
     tallFace: { width: '88%', maxWidth: 400, aspectRatio: 1 },
     fill: { flex: 1 },
     centered: { alignItems: 'center' },
@@ -172,15 +150,14 @@ const useStyles = createThemedStyles(colors =>
       alignItems: 'baseline',
       columnGap: 4,
     },
-    total: { fontSize: 44 },
     statistics: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       justifyContent: 'space-around',
       gap: 8,
       paddingTop: 10,
       borderTopWidth: 1,
       borderColor: colors.divider,
     },
-    statistic: { flexShrink: 1, alignItems: 'center' },
   }),
 );

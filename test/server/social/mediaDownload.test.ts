@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { blockPerson } from '../../../src/contract/people';
-import { createPhoto, readVideo } from '../../mediaFixtures';
+import { createPhoto, readVideo } from '../../socialFixtures';
 import { HOUR_MS } from '../harness';
 import { fetchPost, setUpSocialServer } from './support';
 

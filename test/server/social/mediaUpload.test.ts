@@ -3,7 +3,7 @@ import { request } from 'node:http';
 import { BufferSource, Input, MP4 } from 'mediabunny';
 import sharp from 'sharp';
 import type { SocialClient } from '../../../dev/server/socialClient';
-import { createImage, createPhoto, readVideo } from '../../mediaFixtures';
+import { createImage, createPhoto, readVideo } from '../../socialFixtures';
 import { HOUR_MS } from '../harness';
 import { getRelativeMediaPath, fetchPost, setUpSocialServer } from './support';
 

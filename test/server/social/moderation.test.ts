@@ -9,7 +9,7 @@ import {
 import { getProfile } from '../../../src/contract/people';
 import { getStoryRail } from '../../../src/contract/stories';
 import { getCurrentUser } from '../../../src/contract/users';
-import { createPhoto } from '../../mediaFixtures';
+import { createPhoto } from '../../socialFixtures';
 import { fetchPost, listFeedIds, setUpSocialServer } from './support';
 
 const CONTENT_KINDS = ['post', 'story', 'comment'] as const;

@@ -15,8 +15,8 @@ import {
   listSharedSessions,
 } from '../../../src/contract/sharedSessions';
 import { updateProfile } from '../../../src/contract/users';
-import { createPhoto } from '../../mediaFixtures';
-import { readAllPages, saveRound, setUpSocialServer } from './support';
+import { createPhoto, saveRound } from '../../socialFixtures';
+import { readAllPages, setUpSocialServer } from './support';
 
 const { server, signUp, listMediaPaths } = setUpSocialServer();
 

@@ -9,14 +9,13 @@ import {
   type AttachmentInput,
 } from '../../../src/contract/feed';
 import { createStory } from '../../../src/contract/stories';
-import { createPhoto } from '../../mediaFixtures';
+import { createPhoto, saveRound } from '../../socialFixtures';
 import { buildFinishedSession } from '../../sessionFactory';
 import {
   fetchPost,
   getRelativeMediaPath,
   listFeedIds,
   readAllPages,
-  saveRound,
   setUpSocialServer,
 } from './support';
 

@@ -5,9 +5,9 @@ import {
   getStoryRail,
   listPersonStories,
 } from '../../../src/contract/stories';
-import { createPhoto, readVideo } from '../../mediaFixtures';
+import { createPhoto, readVideo, saveRound } from '../../socialFixtures';
 import { HOUR_MS } from '../harness';
-import { getRelativeMediaPath, saveRound, setUpSocialServer } from './support';
+import { getRelativeMediaPath, setUpSocialServer } from './support';
 
 const { server, signUp, fetchMedia, listMediaPaths } = setUpSocialServer();
 let author: SocialClient;

@@ -7,7 +7,6 @@ import {
 import type { Page } from '../../../src/contract/common';
 import { getPost, listFeed, type FeedScope } from '../../../src/contract/feed';
 import type { Profile } from '../../../src/contract/users';
-import { buildFinishedSession } from '../../sessionFactory';
 import { setUpTestServer } from '../harness';
 
 /** A test server, with helpers for accounts that have accepted the terms. */
@@ -29,16 +28,6 @@ export function setUpSocialServer(
 
 export function getRelativeMediaPath(owner: SocialClient, mediaId: string) {
   return path.join(owner.userId, mediaId);
-}
-
-/** Saves a WA 70 m round of 72 nines, which totals 648. */
-export async function saveRound(
-  account: SocialClient,
-  overrides?: Parameters<typeof buildFinishedSession>[2],
-) {
-  const session = buildFinishedSession('wa720_70', '9', overrides);
-  await account.saveSession(session);
-  return { sessionId: session.id };
 }
 
 export function fetchPost(viewer: SocialClient, id: string) {

@@ -30,6 +30,8 @@ export function PostList({ query, ...listProps }: Props): ReactElement {
       setViewableIndexes(viewableItems.map(token => token.index)),
     [],
   );
+  const isScrolledDown =
+    viewableIndexes.length > 0 && !viewableIndexes.includes(0);
 
   return (
     <PagedList
@@ -45,6 +47,8 @@ export function PostList({ query, ...listProps }: Props): ReactElement {
           }
         />
       )}
+      // A refetch can add posts above, which must not move the one being read.
+      maintainVisibleContentPosition={{ disabled: !isScrolledDown }}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={handleViewabilityChange}
       {...refreshProps}

@@ -1,88 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  Ellipsis,
-  ImageOff,
-  Pause,
-  Play,
-  Trash2,
-  X,
-} from 'lucide-react-native';
+import { ImageOff, Pause, Play, X } from 'lucide-react-native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, Pressable, StyleSheet, View } from 'react-native';
-import { ActionMenu } from '../../../components/ActionMenu';
 import { Button } from '../../../components/Button';
 import { EmptyState, LoadingState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { PersonLink } from '../../../components/people/PersonRow';
 import type { Person } from '../../../contract/people';
-import { deleteStory, type Story } from '../../../contract/stories';
+import type { Story } from '../../../contract/stories';
 import { useAgeLabel } from '../../../hooks/social/useAgeLabel';
-import { useConfirmedMutation } from '../../../hooks/social/useConfirmedMutation';
 import { useMediaUri } from '../../../hooks/social/useMediaUri';
 import { useSetReaction } from '../../../hooks/social/useReactions';
 import { useStoryProgress } from '../../../hooks/social/useStoryProgress';
-import { useSafetyActions } from '../../../hooks/social/useSafetyActions';
 import { useAccount } from '../../../hooks/useAccount';
 import { SCREEN_PADDING } from '../../../theme';
 import { ReactionPicker } from '../ReactionPicker';
 import { SessionCard } from '../SessionCard';
+import { StoryMenu } from './StoryMenu';
 import { StoryProgress } from './StoryProgress';
 
 /** A longer press only pauses; a shorter one also changes the story. */
 const HOLD_DELAY_MS = 250;
 
 type PhotoStatus = 'loading' | 'loaded' | 'failed';
-
-interface MenuProps {
-  storyId: string;
-  author: Person;
-  onOpen(): void;
-}
-
-function StoryMenu({ storyId, author, onOpen }: MenuProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { userId } = useAccount();
-  const safetyActions = useSafetyActions(
-    { kind: 'story', id: storyId },
-    author,
-    navigation.goBack,
-  );
-  const requestDeletion = useConfirmedMutation(
-    deleteStory,
-    { params: { id: storyId } },
-    {
-      title: t('feed.stories.deleteTitle'),
-      message: t('feed.stories.deleteMessage'),
-      confirmLabel: t('common.delete'),
-    },
-  );
-  return (
-    <ActionMenu
-      title={t('feed.stories.seen', { name: author.displayName })}
-      actions={[
-        ...safetyActions,
-        author.id === userId && {
-          label: t('feed.stories.delete'),
-          icon: Trash2,
-          isDestructive: true,
-          onPress: requestDeletion,
-        },
-      ]}
-      renderTrigger={openMenu => (
-        <IconButton
-          icon={Ellipsis}
-          label={t('common.moreActions')}
-          onPress={() => {
-            onOpen();
-            openMenu();
-          }}
-        />
-      )}
-    />
-  );
-}
 
 interface Props {
   story: Story;
@@ -129,7 +70,9 @@ export function StoryPage({
 
   const holdProps = {
     delayLongPress: HOLD_DELAY_MS,
-    onLongPress: () => setIsHeld(true),
+    // With this handler, releasing a long press is not a tap.
+    onLongPress: () => undefined,
+    onPressIn: () => setIsHeld(true),
     onPressOut: () => setIsHeld(false),
   };
 

@@ -7,12 +7,8 @@ import {
   listReactors,
 } from '../../../src/contract/feed';
 import { blockPerson } from '../../../src/contract/people';
-import {
-  fetchPost,
-  readAllPages,
-  saveRound,
-  setUpSocialServer,
-} from './support';
+import { saveRound } from '../../socialFixtures';
+import { fetchPost, readAllPages, setUpSocialServer } from './support';
 
 const { signUp } = setUpSocialServer();
 let author: SocialClient;
