@@ -1,10 +1,8 @@
-import { BadgeCheck } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Person } from '../../contract/people';
-import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
+import { VerifiedTick } from './VerifiedTick';
 
 interface Props {
   person: Pick<Person, 'displayName' | 'verified'>;
@@ -13,8 +11,6 @@ interface Props {
 
 /** A name, with the verified tick if the person has one. */
 export function PersonName({ person, isLarge }: Props): ReactElement {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
     <View style={styles.row}>
       <AppText
@@ -24,11 +20,7 @@ export function PersonName({ person, isLarge }: Props): ReactElement {
       >
         {person.displayName}
       </AppText>
-      {person.verified && (
-        <View accessible role="img" aria-label={t('profile.verified')}>
-          <BadgeCheck size={isLarge ? 20 : 16} color={colors.link} />
-        </View>
-      )}
+      {person.verified && <VerifiedTick size={isLarge ? 20 : 16} />}
     </View>
   );
 }
