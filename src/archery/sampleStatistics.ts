@@ -1,7 +1,5 @@
-import { sumBy } from './arithmetic';
-
 export function computeMean(values: readonly number[]): number {
-  return sumBy(values, value => value) / values.length;
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 /** The upper of the two middle values for an even count, so the result is always one of `values`. */
@@ -19,10 +17,11 @@ export function computeDotProduct(
   first: readonly number[],
   second: readonly number[],
 ): number {
-  return first.reduce(
-    (sum, value, index) => sum + value * (second[index] ?? 0),
-    0,
-  );
+  let sum = 0;
+  for (let index = 0; index < first.length; index++) {
+    sum += (first[index] ?? 0) * (second[index] ?? 0);
+  }
+  return sum;
 }
 
 /** The least-squares change in `values` for each unit of `predictors`. */

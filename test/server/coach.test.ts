@@ -61,6 +61,19 @@ test("nobody can ask about or read another archer's session", async () => {
   expect(await stranger.call(listCoachReplies, input)).toEqual({ replies: [] });
 });
 
+test('the 61st request in a minute is refused', async () => {
+  const account = await signUpPro();
+  const input = { params: { id: randomUUID() } };
+
+  const responses = await Promise.all(
+    Array.from({ length: 61 }, () => account.send(askCoach, input)),
+  );
+
+  expect(responses.filter(({ status }) => status === 429)).toMatchObject([
+    { error: { key: 'errors.rateLimited' } },
+  ]);
+});
+
 test('a session whose finish has not synced is not reviewed', async () => {
   const account = await signUpPro();
   const session = buildFinishedSession('wa720_70', '9', { finishedAt: null });

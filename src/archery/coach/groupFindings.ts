@@ -1,5 +1,4 @@
 // Findings that need the arrows' positions.
-import { sumBy } from '../arithmetic';
 import { ORIGIN } from '../geometry';
 import {
   computeCovariance,
@@ -10,11 +9,12 @@ import {
 import { findGroupOffset } from '../groupOffset';
 import {
   computeDotProduct,
+  computeMean,
   computeSlope,
   subtractMean,
 } from '../sampleStatistics';
 import { SIGNIFICANCE, type TargetFinding } from './finding';
-import { isSignificant, sampleSign } from './randomization';
+import { isSignificant, randomizeSigns } from './randomization';
 import { selectTestedArrows, type TargetSample } from './targetSample';
 
 const MIN_DRIFT_END_COUNT = 3;
@@ -56,11 +56,8 @@ export function findSpread(sample: TargetSample): TargetFinding | null {
   // In a circular group an arrow's axes are exchangeable, and exchanging them negates this.
   const differences = residuals.map(({ x, y }) => y * y - x * x);
   const isElongated = isSignificant(
-    Math.abs(sumBy(differences, difference => difference)),
-    random =>
-      Math.abs(
-        sumBy(differences, difference => difference * sampleSign(random)),
-      ),
+    Math.abs(computeMean(differences)),
+    random => Math.abs(computeMean(randomizeSigns(differences, random))),
     SIGNIFICANCE.spread * sample.significanceShare,
   );
   if (!isElongated) return null;
@@ -100,7 +97,7 @@ export function findDrift(sample: TargetSample): TargetFinding | null {
   // Unlike shuffling, flipping signs stays valid when the group's size changes over time.
   const isDrifting = isSignificant(
     measureDrift(times),
-    random => measureDrift(times.map(time => time * sampleSign(random))),
+    random => measureDrift(randomizeSigns(times, random)),
     SIGNIFICANCE.drift * sample.significanceShare,
   );
   if (!isDrifting) return null;

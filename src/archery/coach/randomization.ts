@@ -34,8 +34,11 @@ export function isSignificant(
   return true;
 }
 
-export function sampleSign(random: Random): number {
-  return random() < 0.5 ? -1 : 1;
+export function randomizeSigns(
+  values: readonly number[],
+  random: Random,
+): number[] {
+  return values.map(value => (random() < 0.5 ? -value : value));
 }
 
 function shuffleValues(values: readonly number[], random: Random): number[] {

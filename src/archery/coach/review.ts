@@ -76,6 +76,18 @@ function findTargetFaults(sample: TargetSample): Finding[] {
     .map(finding => ({ ...finding, target: sample.target }));
 }
 
+/** A fault found at several distances is given once, where it cost most. */
+function selectCostliestFindings(findings: Finding[]): Finding[] {
+  const sorted = [...findings].sort(
+    (first, second) => second.pointsLost - first.pointsLost,
+  );
+  return sorted
+    .filter(
+      finding => finding === sorted.find(({ kind }) => kind === finding.kind),
+    )
+    .slice(0, MAX_FINDING_COUNT);
+}
+
 function getBasis(session: Session, samples: TargetSample[]): Review['basis'] {
   if (isCourseSession(session)) return 'course';
   if (samples.length === 0) return 'tooFewArrows';
@@ -98,14 +110,11 @@ export function reviewSession(
     ...samples.flatMap(findTargetFaults),
     findVolumeJump(history.weeklyArrowCounts),
     findTrend([...earlierAverages, average], summary.arrowCount),
-  ];
+  ].filter(finding => finding !== null);
 
   return {
     basis: getBasis(session, samples),
-    findings: findings
-      .filter(finding => finding !== null)
-      .sort((first, second) => second.pointsLost - first.pointsLost)
-      .slice(0, MAX_FINDING_COUNT),
+    findings: selectCostliestFindings(findings),
     comparison:
       earlierAverages.length > 0
         ? {

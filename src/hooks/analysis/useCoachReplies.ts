@@ -46,8 +46,11 @@ export function useCoachReplies(sessionId: string): CoachQuery {
         await scheduler.runAll();
       }
       const { replies } = await api.call(route, { params: { id: sessionId } });
-      records.set(sessionId, replies);
-      setData(replies);
+      // The server has none for a session that was deleted elsewhere and then kept here.
+      if (replies.length > 0) {
+        records.set(sessionId, replies);
+        setData(replies);
+      }
     } catch (requestError) {
       setError(requestError as Error);
     }
