@@ -81,13 +81,16 @@ export class StatisticsCache {
   }
 
   private async readBreakdown(period: string): Promise<Breakdown> {
-    const stored = await this.breakdowns.read(period);
     return (
-      stored ?? this.validRebuilds.get(period) ?? this.rebuildBreakdown(period)
+      (await this.breakdowns.read(period)) ?? this.rebuildBreakdown(period)
     );
   }
 
   private async rebuildBreakdown(period: string): Promise<Breakdown> {
+    const runningRebuild = this.validRebuilds.get(period);
+    if (runningRebuild) {
+      return runningRebuild;
+    }
     const entries = this.index.listPeriodEntries(period);
     const rebuild =
       period.length === PERIOD_LENGTHS.month
@@ -120,17 +123,20 @@ export class StatisticsCache {
     );
   }
 
-  private summarizePeriods(
+  private async summarizePeriods(
     entries: SessionIndexEntry[],
     resolution: Resolution,
   ): Promise<Breakdown> {
-    const periods = new Set(
-      entries.map(entry => getPeriod(entry.shotDate, resolution)),
-    );
+    const periods = [
+      ...new Set(entries.map(entry => getPeriod(entry.shotDate, resolution))),
+    ];
+    const storedBreakdowns = await this.breakdowns.readMany(periods);
     return Promise.all(
-      [...periods].map(async period =>
-        mergeStatistics(await this.readBreakdown(period), period),
-      ),
+      periods.map(async (period, index) => {
+        const breakdown =
+          storedBreakdowns[index] ?? (await this.rebuildBreakdown(period));
+        return mergeStatistics(breakdown, period);
+      }),
     );
   }
 }

@@ -23,10 +23,14 @@ interface ArrowCounts {
   counterCount: number;
 }
 
+interface VolumeBin extends ArrowCounts {
+  firstDate: string;
+}
+
 export interface Volume extends ArrowCounts {
   binSize: BinSize;
   /** Oldest first, including those without arrows. */
-  bins: (ArrowCounts & { firstDate: string })[];
+  bins: VolumeBin[];
 }
 
 function listBinStarts(range: DateRange, binSize: BinSize): Date[] {
@@ -46,22 +50,17 @@ function listBinStarts(range: DateRange, binSize: BinSize): Date[] {
   }
 }
 
-/** Sums `[date, count]` pairs into the bins that start on `firstDates`. */
-function sumIntoBins(
-  firstDates: string[],
-  counts: [string, number][],
-): number[] {
-  const sums = firstDates.map(() => 0);
-  for (const [date, count] of counts) {
-    const binIndex =
-      findFirstInteger(
-        0,
-        firstDates.length,
-        index => date < (firstDates[index] ?? ''),
-      ) - 1;
-    sums[binIndex] = (sums[binIndex] ?? 0) + count;
+function findBin(bins: VolumeBin[], date: string): VolumeBin {
+  const nextIndex = findFirstInteger(
+    0,
+    bins.length,
+    index => date < (bins[index]?.firstDate ?? ''),
+  );
+  const bin = bins[nextIndex - 1];
+  if (!bin) {
+    throw new RangeError(`date ${date} is before the first bin`);
   }
-  return sums;
+  return bin;
 }
 
 /** `series` covers `range` at its `selectResolution`. */
@@ -75,25 +74,19 @@ export function computeVolume(
     resolution === 'day' && countDays(range) > MAX_DAILY_BIN_COUNT
       ? 'week'
       : resolution;
-  const firstDates = listBinStarts(range, binSize).map(toCalendarDate);
-  const scoredCounts = sumIntoBins(
-    firstDates,
-    series.map(({ period, arrowCount }) => [
-      toCalendarDate(parseISO(period)),
-      arrowCount,
-    ]),
-  );
-  const counterCounts = sumIntoBins(
-    firstDates,
-    Object.entries(counterTotalsByDate).filter(([date]) =>
-      overlapsRange(date, range),
-    ),
-  );
-  const bins = firstDates.map((firstDate, index) => ({
-    firstDate,
-    scoredCount: scoredCounts[index] ?? 0,
-    counterCount: counterCounts[index] ?? 0,
+  const bins = listBinStarts(range, binSize).map(start => ({
+    firstDate: toCalendarDate(start),
+    scoredCount: 0,
+    counterCount: 0,
   }));
+  for (const { period, arrowCount } of series) {
+    findBin(bins, toCalendarDate(parseISO(period))).scoredCount += arrowCount;
+  }
+  for (const date of Object.keys(counterTotalsByDate)) {
+    if (overlapsRange(date, range)) {
+      findBin(bins, date).counterCount += counterTotalsByDate[date] ?? 0;
+    }
+  }
   return {
     binSize,
     bins,
