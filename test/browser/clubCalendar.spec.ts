@@ -105,3 +105,30 @@ test('an offline phone takes the register for 15 members without accounts, and i
       })),
     });
 });
+
+test("an athlete sees an admin's edit of an event, and no register", async ({
+  club,
+  createAccount,
+  openClubTab,
+}) => {
+  const firstDate = getLocalDate(new Date(), 'Europe/London');
+  await club.owner.call(createEvent, {
+    params: club.params,
+    body: buildEvent({ firstDate }),
+  });
+  const athlete = await createAccount();
+  await club.addAccount(athlete);
+  const ownerPhone = await openClubTab(club.owner);
+
+  await ownerPhone.tapButton('Take the register');
+  await tapMenuAction(ownerPhone, 'Edit event');
+  await ownerPhone.fillField('Place', 'Top field');
+  await ownerPhone.tapButton('Save');
+  await expect(ownerPhone.getText('Whole club · Top field')).toBeVisible();
+
+  const phone = await openClubTab(athlete);
+  await phone.tapButton('View event');
+  await expect(phone.getText('Top field')).toBeVisible();
+  await expect(phone.getByRole('checkbox')).toHaveCount(0);
+  await phone.saveScreenshot('club-event-athlete');
+});

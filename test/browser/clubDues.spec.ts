@@ -79,6 +79,17 @@ test.describe('with everyone billed £95', () => {
     await expect(phone.getText('Marked as paid')).toBeVisible();
   });
 
+  test('unpaid bills can be withdrawn', async ({ club, openClubTab }) => {
+    const phone = await openClubTab(club.owner);
+    await phone.tapButton('Dues £285 owed');
+
+    await tapMenuAction(phone, 'Withdraw unpaid bills');
+    await phone.tapButton('September 2026');
+    await phone.answerDialog('Withdraw');
+
+    await expect(phone.getText('No bills yet')).toBeVisible();
+  });
+
   test('the export keeps a name that starts with = as text', async ({
     club,
     openClubTab,

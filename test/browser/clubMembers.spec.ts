@@ -1,3 +1,4 @@
+import { setUpClub } from '../../dev/server/clubSetup';
 import { runOperatorCommand } from '../../server/operator/operatorCommand';
 import {
   expect,
@@ -228,4 +229,21 @@ test("acceptance 9: a verified club's admin verifies a member, and the badge sho
 
   await expect(phone.getButton('Remove verification')).toBeHidden();
   await expect(phone.getByRole('img', 'Verified')).toBeVisible();
+});
+
+test('a member of two clubs switches between them', async ({
+  club,
+  createAccount,
+  openClubTab,
+}) => {
+  const otherClub = await setUpClub(await createAccount(), {
+    name: 'Wealden Archers',
+  });
+  await otherClub.addAccount(club.owner);
+  const phone = await openClubTab(club.owner);
+
+  await tapMenuAction(phone, 'Switch to Wealden Archers');
+
+  await expect(phone.getText('Athlete')).toBeVisible();
+  await expect(phone.getButton(/^Squad/)).toBeHidden();
 });

@@ -4,6 +4,7 @@ import {
   ChartLine,
   ClipboardCheck,
   Shield,
+  Trophy,
   Users,
   Wallet,
 } from 'lucide-react-native';
@@ -80,6 +81,12 @@ export function ClubTiles({ club }: { club: Club }): ReactElement {
               : t('club.home.openCount', { count: openAssignmentCount })
           }
           onPress={() => navigation.navigate('ClubAssignments', params)}
+        />
+        <Tile
+          icon={Trophy}
+          title={t('club.home.competitions')}
+          subtitle={t('club.home.competitionsHint')}
+          onPress={() => navigation.navigate('Competitions', params)}
         />
       </View>
       {isStaffRole(club.role) && (
