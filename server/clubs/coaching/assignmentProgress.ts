@@ -3,6 +3,7 @@ import { getAssignmentStatus } from '../../../src/archery/club/assignment';
 import type { Assignee, Assignment } from '../../../src/contract/clubCoaching';
 import { isStaffRole } from '../../../src/contract/clubs';
 import type { Tables } from '../../database/tables';
+import { isBlockedEitherWay } from '../../profiles/visibility';
 import type { ClubScope } from '../bindClubRoute';
 
 interface AssignmentRow extends Omit<Assignment, 'assignees' | 'status'> {
@@ -37,12 +38,14 @@ export function selectAssignments({
   club,
   role,
   memberId,
+  userId,
 }: ClubScope): SelectQueryBuilder<Tables, 'clubAssignments', AssignmentRow> {
   const isStaff = isStaffRole(role);
   const visibleAssignees = sql`
     club_assignees as assignee join club_members as member on member.id = assignee.member_id
     where assignee.assignment_id = club_assignments.id
       and (${isStaff} or assignee.member_id = ${memberId})
+      and not ${isBlockedEitherWay(userId, 'member.userId')}
   `;
   return db
     .selectFrom('clubAssignments')

@@ -5,6 +5,7 @@ import {
   type SquadAthlete,
 } from '../../../src/contract/clubCoaching';
 import { STAFF_ROLES } from '../../../src/contract/clubs';
+import { isBlockedEitherWay } from '../../profiles/visibility';
 import { bindClubRoute } from '../bindClubRoute';
 import { getLocalDate } from '../localDate';
 import { limitToMemberPage, selectMembers } from '../members/memberRows';
@@ -67,10 +68,13 @@ export const squadRoutes = [
   bindClubRoute(
     listSquad,
     STAFF_ROLES,
-    async ({ db, club, now }, { query }) => {
+    async ({ db, club, userId, now }, { query }) => {
       const today = getLocalDate(now, club.timeZone);
       const athletes = selectMembers(db, club.id)
         .where('role', '=', 'athlete')
+        .where(({ not }) =>
+          not(isBlockedEitherWay(userId, 'clubMembers.userId')),
+        )
         .select([
           selectAttendance(today).as('attendance'),
           selectArrowCount(today).as('arrowCount'),

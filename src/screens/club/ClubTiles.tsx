@@ -84,7 +84,7 @@ export function ClubTiles({ club }: { club: Club }): ReactElement {
         />
         <Tile
           icon={Trophy}
-          title={t('club.home.competitions')}
+          title={t('competition.list.title')}
           subtitle={t('club.home.competitionsHint')}
           onPress={() => navigation.navigate('Competitions', params)}
         />

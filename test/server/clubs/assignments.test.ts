@@ -7,6 +7,7 @@ import {
   type AssignmentDetails,
 } from '../../../src/contract/clubCoaching';
 import { leaveClub } from '../../../src/contract/clubJoining';
+import { blockPerson } from '../../../src/contract/people';
 import { buildAssignment, buildSessionTimes } from '../../clubFactory';
 import {
   buildDeclaredSession,
@@ -234,6 +235,14 @@ describe('a team assignment', () => {
     expect((await readAssignment(athlete)).assignees).toMatchObject([
       { name: 'Ann' },
     ]);
+  });
+
+  test('shows nothing of a member who has blocked the coach', async () => {
+    const readAssignment = await setAssignment({ teamId });
+
+    await athlete.call(blockPerson, { params: { id: club.owner.userId } });
+
+    expect((await readAssignment()).assignees).toEqual([]);
   });
 
   test('shows nothing of a member who has left', async () => {

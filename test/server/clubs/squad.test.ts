@@ -1,6 +1,7 @@
 import type { AccountClient } from '../../../dev/server/apiClient';
 import { setOccurrenceCancellation } from '../../../src/contract/clubCalendar';
 import { listSquad } from '../../../src/contract/clubCoaching';
+import { blockPerson } from '../../../src/contract/people';
 import { buildSessionTimes } from '../../clubFactory';
 import { buildFinishedSession } from '../../sessionFactory';
 import { setUpTestServer } from '../harness';
@@ -84,4 +85,16 @@ test('attendance leaves out canceled dates', async () => {
     presentCount: 1,
     markedCount: 2,
   });
+});
+
+test('an athlete who has blocked the coach is left out', async () => {
+  await club.addUnlinkedMember('Junior');
+  await athlete.call(blockPerson, { params: { id: club.owner.userId } });
+
+  const { items } = await club.owner.call(listSquad, {
+    params: club.params,
+    query: {},
+  });
+
+  expect(items).toMatchObject([{ name: 'Junior' }]);
 });
