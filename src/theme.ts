@@ -70,6 +70,21 @@ export const TIMER_PAINTS = {
   warning: PAINTS.gold,
 };
 
+/** Share card backgrounds. `overPhoto` keeps text readable on any photo. */
+export const CARD_GRADIENTS: Record<
+  ColorScheme,
+  { opaque: string[]; overPhoto: string[] }
+> = {
+  dark: {
+    opaque: ['#1A4C99', '#0E1F3D', '#0A0A0A'],
+    overPhoto: ['rgba(0, 0, 0, 0.56)', 'rgba(0, 0, 0, 0.66)'],
+  },
+  light: {
+    opaque: ['#FFFFFF', '#EDF3FC', '#C6DAF7'],
+    overPhoto: ['rgba(255, 255, 255, 0.6)', 'rgba(255, 255, 255, 0.7)'],
+  },
+};
+
 export const RADII = { control: 8, chip: 6 } as const;
 export const SCREEN_PADDING = 16;
 export const MIN_TOUCH_SIZE = 44;

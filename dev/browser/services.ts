@@ -8,6 +8,7 @@ import { connectivity, device, geolocation, tokenStore } from './device';
 import { dialogs } from './dialogs';
 import { draftFiles } from './draftFiles';
 import { files } from './files';
+import { Gradient } from './Gradient';
 import { lockScreenCounter } from './lockScreenCounter';
 import { mediaPicker } from './mediaPicker';
 import { clock, notifier } from './notifier';
@@ -16,6 +17,7 @@ import { scanRuntime } from './scan';
 import { printer } from './printer';
 import { speech } from './speech';
 import { VideoPlayer } from './VideoPlayer';
+import { viewCapture } from './viewCapture';
 
 /** Defined by dev/start.ts, or by a browser test. */
 declare const LINECUTTER_API_URL: string;
@@ -40,6 +42,8 @@ export const browserServices: Services = {
   notifier,
   lockScreenCounter,
   speech,
+  viewCapture,
+  Gradient,
   DatePicker,
   VideoPlayer,
   AreaMap,

@@ -5,10 +5,11 @@ import { useServices } from '../services/services';
 
 const formattersByLanguage: Record<string, Formatters> = {};
 
-export function useFormat(): Formatters {
+/** Formats in the app's language, unless another loaded one is given. */
+export function useFormat(otherLanguage?: string): Formatters {
   const { i18n } = useTranslation();
   const { device } = useServices();
-  const { language } = i18n;
+  const language = otherLanguage ?? i18n.language;
   return (formattersByLanguage[language] ??= createFormatters(
     selectLocale(language, device.getLanguageTags()),
     i18n.getFixedT(language),

@@ -29,6 +29,17 @@ export function translateLabel(
   return labelKey ? t(`archery.${labelKey}`) : label;
 }
 
+/** The count that follows X on a card includes the Xs. */
+export function getCountLabel(
+  t: TFunction,
+  count: CardCount,
+  cardCounts: CardCount[],
+): string {
+  const includesXs =
+    cardCounts[cardCounts.indexOf(count) - 1]?.field === 'xCount';
+  return translateLabel(t, count) + (includesXs ? '+X' : '');
+}
+
 export function getFaceName(t: TFunction, { description }: Face): string {
   const family = t(`archery.faceFamilies.${description.family}`);
   const size =

@@ -8,6 +8,7 @@ import { connectivity, device, geolocation } from './device';
 import { dialogs } from './dialogs';
 import { draftFiles } from './draftFiles';
 import { files } from './files';
+import { Gradient } from './Gradient';
 import { lockScreenCounter } from './lockScreenCounter';
 import { mediaPicker } from './mediaPicker';
 import { clock, notifier } from './notifier';
@@ -18,6 +19,7 @@ import { signIn } from './signIn';
 import { speech } from './speech';
 import { tokenStore } from './tokenStore';
 import { VideoPlayer } from './VideoPlayer';
+import { viewCapture } from './viewCapture';
 
 export const phoneServices: Services = {
   apiUrl: settings.apiUrl,
@@ -34,6 +36,8 @@ export const phoneServices: Services = {
   draftFiles,
   printer,
   dialogs,
+  viewCapture,
+  Gradient,
   DatePicker,
   VideoPlayer,
   AreaMap,

@@ -17,6 +17,7 @@ import type { SignIn } from './signIn';
 import type { Speech } from './speech';
 import type { KeyValueStorage, TokenStore } from './storage';
 import type { VideoPlayerProps } from './videoPlayer';
+import type { GradientProps, ViewCapture } from './viewCapture';
 
 /** Everything platform-specific. An entry point passes one implementation to App. */
 export interface Services {
@@ -39,6 +40,8 @@ export interface Services {
   notifier: Notifier;
   lockScreenCounter: LockScreenCounter;
   speech: Speech;
+  viewCapture: ViewCapture;
+  Gradient: ComponentType<GradientProps>;
   DatePicker: ComponentType<DatePickerProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   /** Null where the platform's map is unavailable. */

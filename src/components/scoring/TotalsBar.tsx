@@ -5,7 +5,7 @@ import { getCardCounts } from '../../archery/cardCounts';
 import type { Session } from '../../archery/session';
 import { computeTotals } from '../../archery/totals';
 import { useFormat } from '../../hooks/useFormat';
-import { translateLabel } from '../../i18n/archeryLabels';
+import { getCountLabel } from '../../i18n/archeryLabels';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 
@@ -80,18 +80,14 @@ export function TotalsBar({ session }: { session: Session }): ReactElement {
         )}
       </View>
       <View style={styles.statistics}>
-        {counts.map((count, index) => {
-          const includesXs = counts[index - 1]?.field === 'xCount';
-          const label = translateLabel(t, count) + (includesXs ? '+X' : '');
-          return (
-            <Statistic
-              key={count.field}
-              testID={count.field}
-              label={label}
-              value={totals[count.field]}
-            />
-          );
-        })}
+        {counts.map(count => (
+          <Statistic
+            key={count.field}
+            testID={count.field}
+            label={getCountLabel(t, count, counts)}
+            value={totals[count.field]}
+          />
+        ))}
         <Statistic
           testID="average"
           label={t('archery.average')}

@@ -1,5 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { CalendarRange, ListOrdered, Trophy } from 'lucide-react-native';
+import {
+  CalendarRange,
+  ListOrdered,
+  Share2,
+  Trophy,
+} from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -23,11 +28,20 @@ export function StatsScreen(): ReactElement {
       title={t('common.tabs.Stats')}
       actions={
         report && (
-          <IconButton
-            icon={CalendarRange}
-            label={t('stats.chooseDates')}
-            onPress={() => setPeriod(report.range)}
-          />
+          <>
+            <IconButton
+              icon={Share2}
+              label={t('cards.seasonCard')}
+              onPress={() =>
+                navigation.navigate('ShareCard', { range: report.range })
+              }
+            />
+            <IconButton
+              icon={CalendarRange}
+              label={t('stats.chooseDates')}
+              onPress={() => setPeriod(report.range)}
+            />
+          </>
         )
       }
     >

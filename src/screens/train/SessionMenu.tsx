@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { Printer, Trash2 } from 'lucide-react-native';
+import { Printer, Share2, Trash2 } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Session } from '../../archery/session';
 import { ActionMenu } from '../../components/ActionMenu';
+import { IconButton } from '../../components/IconButton';
 import { useDeleteSession } from '../../hooks/useDeleteSession';
 import { getSessionTitle } from '../../i18n/archeryLabels';
 
@@ -13,22 +14,31 @@ export function SessionMenu({ session }: { session: Session }): ReactElement {
   const navigation = useNavigation();
   const requestDeletion = useDeleteSession(session.id);
   return (
-    <ActionMenu
-      title={getSessionTitle(t, session)}
-      actions={[
-        session.declaredScore === null && {
-          icon: Printer,
-          label: t('transfer.sheet.title'),
-          onPress: () =>
-            navigation.navigate('ScoreSheet', { sessionId: session.id }),
-        },
-        {
-          icon: Trash2,
-          label: t('train.session.delete'),
-          isDestructive: true,
-          onPress: requestDeletion,
-        },
-      ]}
-    />
+    <>
+      <IconButton
+        icon={Share2}
+        label={t('cards.title')}
+        onPress={() =>
+          navigation.navigate('ShareCard', { sessionId: session.id })
+        }
+      />
+      <ActionMenu
+        title={getSessionTitle(t, session)}
+        actions={[
+          session.declaredScore === null && {
+            icon: Printer,
+            label: t('transfer.sheet.title'),
+            onPress: () =>
+              navigation.navigate('ScoreSheet', { sessionId: session.id }),
+          },
+          {
+            icon: Trash2,
+            label: t('train.session.delete'),
+            isDestructive: true,
+            onPress: requestDeletion,
+          },
+        ]}
+      />
+    </>
   );
 }

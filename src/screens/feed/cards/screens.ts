@@ -1,1 +1,3 @@
-export const cardScreens = {};
+import { ShareCardScreen } from './ShareCardScreen';
+
+export const cardScreens = { ShareCard: ShareCardScreen };
