@@ -44,6 +44,8 @@ const SPREAD_BY_BOW: Record<BowType, number> = {
   barebow: 0.2,
   traditional: 0.28,
 };
+/** Consecutive seeds would start with nearly the same arrow. */
+const SEED_STRIDE = 104_729;
 const APPROVED_SLOT_INDEX = 2;
 const CHANGED_SLOT_INDEX = 5;
 const SLOW_TARGET_NUMBER = 3;
@@ -57,8 +59,8 @@ function simulateEnds(
     roundCode: getRoundForBow(roundCode, bowType).code,
     bowType,
     date: new Date(),
-    spread: SPREAD_BY_BOW[bowType],
-    seed,
+    spread: SPREAD_BY_BOW[bowType] * (0.8 + (seed % 7) / 10),
+    seed: seed * SEED_STRIDE,
   });
   return ends.map(end => sortEndArrows(end, stages));
 }
@@ -98,7 +100,7 @@ async function scoreCards(
     const ends = simulateEnds(
       roundCode,
       entry.bowType,
-      7919 * (entry.slotIndex + 1),
+      entry.slotIndex + 1,
     ).slice(0, getEndCount(entry));
     for (const [endIndex, end] of ends.entries()) {
       await referee.call(submitEnd, { params, body: { ...end, endIndex } });
@@ -147,11 +149,9 @@ async function shootMatches(
   const { roundCode } = bracket.competition;
   for (const { entryId, seed } of match.competitors.filter(isArcher)) {
     const arrows =
-      simulateEnds(
-        roundCode,
-        bracket.bowType,
-        7919 * seed + 104_729 * matchNumber,
-      )[endIndex]?.arrows ?? [];
+      simulateEnds(roundCode, bracket.bowType, seed + 14 * matchNumber)[
+        endIndex
+      ]?.arrows ?? [];
     const scores = arrows.slice(
       0,
       getMatchStage(roundCode, bracket.bowType, endIndex).arrowsPerEnd,

@@ -34,6 +34,7 @@ export function getCategoryLabel(
   );
 }
 
+/** For example "12×10 · 20×9", or "Hits: 60 · Golds: 12". */
 export function getTieBreakLabel(
   t: TFunction,
   tieBreaks: CardCount[],
@@ -41,10 +42,15 @@ export function getTieBreakLabel(
 ): string {
   return joinDetails(
     ...tieBreaks.map(count =>
-      t('competition.board.tieBreak', {
-        label: translateLabel(t, count),
-        value: result[count.field],
-      }),
+      t(
+        count.labelKey
+          ? 'competition.board.namedCount'
+          : 'competition.board.scoreCount',
+        {
+          label: translateLabel(t, count),
+          value: result[count.field],
+        },
+      ),
     ),
   );
 }

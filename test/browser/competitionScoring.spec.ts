@@ -75,8 +75,8 @@ test('competition: three offline ends sent twice count once, a ruling stands, an
 
   for (const phone of phones) {
     await expectStandings(phone, [
-      '1 Ana Silva 1A · 10: 2 · 9: 6 97 12 arrows',
-      '2 Ben Okoro 1B · 10: 0 · 9: 1 24 3 arrows',
+      '1 Ana Silva 1A · 2×10 · 6×9 97 12 arrows',
+      '2 Ben Okoro 1B · 0×10 · 1×9 24 3 arrows',
     ]);
   }
 });

@@ -1,10 +1,10 @@
+import { sumBy } from '../arithmetic';
 import { AGE_GROUPS, GENDERS, type AgeGroup, type Gender } from '../category';
 import type { Round } from '../round';
 import { roundByCode, ROUNDS } from '../rounds';
 import { BOW_TYPES, type BowType } from '../session';
 import { countPlannedEnds } from '../stages';
 import type { ScoreCounts } from '../totals';
-import { sumBy } from '../arithmetic';
 
 export const ENTRY_STATUSES = [
   'active',

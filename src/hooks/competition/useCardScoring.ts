@@ -10,7 +10,7 @@ import type { LocalCard } from '../../stores/localCard';
 import { useAccount } from '../useAccount';
 import { useEndDraft, type EndDraft } from './useEndDraft';
 
-export function canScoreCard(
+function canScoreCard(
   competition: Competition,
   card: LocalCard,
   userId: string,

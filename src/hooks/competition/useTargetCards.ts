@@ -38,7 +38,7 @@ function selectNewerTarget(
 }
 
 /** `target` with what this device has added to its cards. */
-export function useLocalTarget(
+function useLocalTarget(
   target: TargetCards | undefined,
 ): LocalTarget | undefined {
   const { competitionCards, outbox } = useAccount();

@@ -120,7 +120,7 @@ function Scorecard({
       }
     >
       <RejectionBanner competitionId={competition.id} />
-      <TargetTabs target={target} selectedId={card.id} onSelect={onSelect} />
+      <TargetTabs target={target} session={session} onSelect={onSelect} />
       {(!openEnd || height >= MIN_HEIGHT_FOR_TOTALS) && (
         <TotalsBar session={session} />
       )}

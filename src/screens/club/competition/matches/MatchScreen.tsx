@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { Ruler } from 'lucide-react-native';
+import { Keyboard, KeyboardOff, Ruler } from 'lucide-react-native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import { resolveBracket } from '../../../../archery/competition/bracket';
 import { getOpenEnd } from '../../../../archery/sessionProgress';
 import { AppText } from '../../../../components/AppText';
 import { Banner } from '../../../../components/Banner';
+import { IconButton } from '../../../../components/IconButton';
 import { StaleDataBanner } from '../../../../components/QueryView';
 import { Keypad } from '../../../../components/scoring/Keypad';
 import { OpenEndRow } from '../../../../components/scoring/OpenEndRow';
@@ -81,6 +82,8 @@ function Match({
   const [reviewedArrow, setReviewedArrow] = useState<ArrowUnderReview | null>(
     null,
   );
+  // On a small phone the keypad leaves no room for the ends.
+  const [isKeypadShown, setIsKeypadShown] = useState(true);
   const ruling = useApiMutation(resolveMatchArrow);
   const { matchNumber, result } = match;
   const params = {
@@ -100,6 +103,19 @@ function Match({
     <Screen
       title={getMatchTitle(t, matchNumber)}
       subtitle={getCategoryLabel(t, bracket)}
+      actions={
+        turn && (
+          <IconButton
+            icon={isKeypadShown ? KeyboardOff : Keyboard}
+            label={t(
+              isKeypadShown
+                ? 'competition.match.hideKeypad'
+                : 'competition.match.showKeypad',
+            )}
+            onPress={() => setIsKeypadShown(!isKeypadShown)}
+          />
+        )
+      }
       isScrollable={false}
     >
       <View style={styles.content}>
@@ -111,7 +127,7 @@ function Match({
           match={match}
           onReview={canRule ? setReviewedArrow : undefined}
         />
-        {turn && (
+        {turn && isKeypadShown && (
           <MatchInput
             key={`${turn.entryId}_${turn.endIndex}`}
             bracket={bracket}
