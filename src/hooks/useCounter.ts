@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { CounterDay } from '../contract/counter';
 import { toCalendarDate } from '../i18n/formatters';
@@ -18,6 +18,18 @@ interface CounterFlow {
   hasUnsyncedTaps: boolean;
   addArrows(arrowCount: number): void;
   undoLastTap(): void;
+}
+
+function listWeek(
+  totalsByDate: Record<string, number>,
+  today: string,
+): CounterDay[] {
+  return Array.from({ length: WEEK_LENGTH }, (_, index) => {
+    const date = toCalendarDate(
+      subDays(parseISO(today), WEEK_LENGTH - 1 - index),
+    );
+    return { date, arrowCount: totalsByDate[date] ?? 0 };
+  });
 }
 
 export function useTodayArrowCount(): number {
@@ -43,12 +55,10 @@ export function useCounter(): CounterFlow {
     void refreshTotals();
   }, [refreshTotals]);
 
-  const week = Array.from({ length: WEEK_LENGTH }, (_, index) => {
-    const date = toCalendarDate(
-      subDays(parseISO(today), WEEK_LENGTH - 1 - index),
-    );
-    return { date, arrowCount: totalsByDate[date] ?? 0 };
-  });
+  const week = useMemo(
+    () => listWeek(totalsByDate, today),
+    [totalsByDate, today],
+  );
   return {
     todayTotal: totalsByDate[today] ?? 0,
     week,

@@ -1,5 +1,5 @@
 import { Undo2 } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -21,6 +21,8 @@ export function CounterScreen(): ReactElement {
   const styles = useStyles();
   const counter = useCounter();
   const isOnline = useIsOnline();
+  // The total paints first, and the chart follows.
+  const week = useDeferredValue(counter.week);
 
   return (
     <Screen
@@ -79,7 +81,7 @@ export function CounterScreen(): ReactElement {
           {t('counter.today')}
         </AppText>
       </Card>
-      <WeekBars week={counter.week} />
+      <WeekBars week={week} />
       <LockScreenOption />
     </Screen>
   );

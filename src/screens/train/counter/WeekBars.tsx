@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { sumBy } from '../../../archery/arithmetic';
@@ -12,7 +12,11 @@ import { joinDetails } from '../../../i18n/archeryLabels';
 
 const CHART_HEIGHT = 132;
 
-export function WeekBars({ week }: { week: CounterDay[] }): ReactElement {
+export const WeekBars = memo(function WeekBars({
+  week,
+}: {
+  week: CounterDay[];
+}): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatRelativeDay } = useFormat();
 
@@ -45,7 +49,7 @@ export function WeekBars({ week }: { week: CounterDay[] }): ReactElement {
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
