@@ -50,7 +50,7 @@ export function ShareCard({
           <Layout content={content} />
         </View>
         <Row>
-          <CardText variant="label" style={styles.archerName}>
+          <CardText variant="label" numberOfLines={2} style={styles.archerName}>
             {content.archerName}
           </CardText>
           <AppLogo size={20} />
