@@ -2,6 +2,7 @@ import { sumBy } from './arithmetic';
 import { getDistance } from './geometry';
 import type { Arrow, End, Point, Session, Stage } from './session';
 import { getStage } from './stages';
+import { getStageTarget } from './targets';
 
 export const MIN_GROUP_ARROW_COUNT = 3;
 
@@ -47,9 +48,9 @@ export function groupEndsByTarget(session: Session): TargetGroup[] {
   const groups = new Map<string, TargetGroup>();
   for (const end of session.ends) {
     if (end.isSighter || end.arrows.length === 0) continue;
-    const stage = getStage(session, end.stageIndex);
-    const { faceCode, unit } = stage;
-    const distance = stage.walkUpDistances ? null : stage.distance;
+    const { faceCode, distance, unit } = getStageTarget(
+      getStage(session, end.stageIndex),
+    );
     const key = `${faceCode} ${distance} ${unit}`;
     const group = groups.get(key) ?? { faceCode, distance, unit, ends: [] };
     group.ends.push(end);
