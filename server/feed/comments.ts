@@ -1,6 +1,7 @@
 import type { Page } from '../../src/contract/common';
 import type { Comment } from '../../src/contract/feed';
 import type { ServerContext } from '../context';
+import { executeWithIndexScans } from '../database/indexScans';
 import type { Database } from '../database/tables';
 import { createForbiddenError } from '../http/apiError';
 import { createPage } from '../http/pagination';
@@ -18,13 +19,13 @@ export async function loadCommentPage(
 ): Promise<Page<Comment>> {
   const serialBound = decodeSerialCursor(cursor);
   await requireVisiblePost(context.db, viewerId, postId);
-  const rows = await selectVisibleComments(context.db, viewerId)
+  const query = selectVisibleComments(context.db, viewerId)
     .selectAll('comments')
     .where('postId', '=', postId)
     .where('serialNumber', '<', serialBound)
     .orderBy('serialNumber', 'desc')
-    .limit(PAGE_SIZE + 1)
-    .execute();
+    .limit(PAGE_SIZE + 1);
+  const rows = await executeWithIndexScans(context.db, query);
   const page = createPage(rows, PAGE_SIZE, row => row.serialNumber);
   const comments = await attachPeople(context, viewerId, page.items);
   return {

@@ -1,55 +1,29 @@
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Page } from '../../src/contract/common';
-import type { FeedScope, Post, ReactionEmoji } from '../../src/contract/feed';
+import type { FeedScope, Post } from '../../src/contract/feed';
 import type { ServerContext } from '../context';
+import { executeWithIndexScans } from '../database/indexScans';
 import { createNotFoundError } from '../http/apiError';
 import { createPage } from '../http/pagination';
 import { countFollowing } from '../profiles/follows';
 import { attachPeople, requireVisibleAccount } from '../profiles/people';
 import { canSeePerson, selectFollowedIds } from '../profiles/visibility';
 import { loadAttachments } from './attachments';
+import {
+  selectCommentCount,
+  selectReactionCount,
+  selectRecentEmojis,
+} from './postCounts';
 import { selectOwnEmoji } from './reactions';
 import { decodeSerialCursor } from './serialCursor';
 import {
-  selectHiddenUserIds,
   selectReportedIds,
   selectVisibleComments,
   selectVisiblePosts,
 } from './visibleContent';
 
 const PAGE_SIZE = 15;
-const RECENT_REACTION_COUNT = 10;
-
-/** The stored count less the hidden rows, so that the cost does not grow with a post's popularity. */
-function selectReactionCount(viewerId: string): RawBuilder<number> {
-  return sql<number>`posts.reaction_count - (
-    select count(*) from reactions
-    where target_id = posts.id and user_id = any(${selectHiddenUserIds(viewerId)})
-  )`;
-}
-
-function selectCommentCount(viewerId: string): RawBuilder<number> {
-  return sql<number>`posts.comment_count - (
-    select count(*) filter (where post_id = posts.id) from (
-      select id, post_id from comments
-      where post_id = posts.id and user_id = any(${selectHiddenUserIds(viewerId)})
-      union
-      select id, post_id from comments
-      where id = any(array${selectReportedIds(viewerId, 'comment')})
-    ) as hidden_comments
-  )`;
-}
-
-function selectRecentEmojis(viewerId: string): RawBuilder<ReactionEmoji[]> {
-  return sql<ReactionEmoji[]>`array(
-    select distinct emoji from (
-      select emoji, user_id from reactions where post_id = posts.id
-      order by serial_number desc limit ${RECENT_REACTION_COUNT}
-    ) as recent_reactions
-    where user_id <> ${viewerId} and user_id <> all(${selectHiddenUserIds(viewerId)})
-  )`;
-}
 
 /** The first page of the visible posts that match `filter`. */
 async function loadPostPage(
@@ -68,7 +42,7 @@ async function loadPostPage(
     .where(sql<boolean>`post_id = posts.id`)
     .orderBy('comments.serialNumber', 'desc')
     .limit(1);
-  const rows = await db
+  const query = db
     .selectFrom(pageRows.as('posts'))
     .selectAll()
     .select([
@@ -78,8 +52,8 @@ async function loadPostPage(
       selectOwnEmoji(viewerId, 'posts.id').as('ownEmoji'),
       jsonObjectFrom(latestComment).as('latestComment'),
     ])
-    .orderBy('serialNumber', 'desc')
-    .execute();
+    .orderBy('serialNumber', 'desc');
+  const rows = await executeWithIndexScans(db, query);
   const page = createPage(rows, PAGE_SIZE, row => row.serialNumber);
   const posts = await loadAttachments(
     context,

@@ -6,6 +6,7 @@ import type {
   Reactor,
 } from '../../src/contract/feed';
 import type { ServerContext } from '../context';
+import { executeWithIndexScans } from '../database/indexScans';
 import type { Database } from '../database/tables';
 import { createForbiddenError } from '../http/apiError';
 import { createPage } from '../http/pagination';
@@ -83,7 +84,7 @@ export async function loadReactorPage(
   if (target.kind === 'story' && authorId !== viewerId) {
     throw createForbiddenError("Only a story's author may list its reactors");
   }
-  const rows = await db
+  const query = db
     .selectFrom('reactions')
     .innerJoin('users', 'users.id', 'reactions.userId')
     .select(['userId', 'emoji', 'serialNumber'])
@@ -91,8 +92,8 @@ export async function loadReactorPage(
     .where('serialNumber', '<', serialBound)
     .where(canSeePerson(viewerId))
     .orderBy('serialNumber', 'desc')
-    .limit(PAGE_SIZE + 1)
-    .execute();
+    .limit(PAGE_SIZE + 1);
+  const rows = await executeWithIndexScans(db, query);
   const page = createPage(rows, PAGE_SIZE, row => row.serialNumber);
   return { ...page, items: await attachPeople(context, viewerId, page.items) };
 }

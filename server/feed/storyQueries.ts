@@ -8,10 +8,10 @@ import {
   loadPerson,
   requireVisibleAccount,
 } from '../profiles/people';
-import { selectFollowedIds } from '../profiles/visibility';
+import { canSeePerson, selectFollowedIds } from '../profiles/visibility';
 import { loadAttachments } from './attachments';
 import { selectOwnEmoji } from './reactions';
-import { selectHiddenUserIds, selectVisibleStories } from './visibleContent';
+import { selectVisibleStories } from './visibleContent';
 
 /** How many of the latest stories supply the rail's authors, for a viewer who follows nobody. */
 const SUGGESTED_STORY_COUNT = 20;
@@ -65,8 +65,8 @@ export async function loadAuthorStories(
   const reactionCount = sql<
     number | null
   >`case when stories.user_id = ${viewerId} then (
-    select count(*) from reactions
-    where story_id = stories.id and user_id <> all(${selectHiddenUserIds(viewerId)})
+    select count(*) from reactions join users on users.id = reactions.user_id
+    where story_id = stories.id and ${canSeePerson(viewerId)}
   ) end`;
   const rows = await selectVisibleStories(context.db, viewerId, context.now())
     .selectAll('stories')

@@ -2,11 +2,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { ReportTarget } from '../../src/contract/moderation';
 import type { Database, Tables } from '../database/tables';
 import { createNotFoundError } from '../http/apiError';
-import {
-  canSeeAccount,
-  canSeePerson,
-  selectBlockedIds,
-} from '../profiles/visibility';
+import { canSeeAccount, canSeePerson } from '../profiles/visibility';
 
 type AuthoredQuery<Table extends keyof Tables> = SelectQueryBuilder<
   Tables,
@@ -20,13 +16,6 @@ export function selectReportedIds(
   kind: ReportTarget['kind'],
 ): RawBuilder<string> {
   return sql<string>`(select target_id from reports where reporter_id = ${viewerId} and target_kind = ${kind})`;
-}
-
-/** An array of the users who fail `canSeePerson`, for subtracting their rows from a stored count. */
-export function selectHiddenUserIds(viewerId: string): RawBuilder<string[]> {
-  return sql<
-    string[]
-  >`array(${selectBlockedIds(viewerId)} union all select id from users where suspended_at is not null)`;
 }
 
 export function selectVisiblePosts(

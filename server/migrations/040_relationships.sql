@@ -18,8 +18,6 @@ create table blocks (
 );
 create index on blocks (blocked_id, blocker_id);
 
-create index on users (id) where suspended_at is not null;
-
 -- Maintained by a trigger, because an account deletion removes follows by cascade.
 create table follower_counts (
   user_id uuid primary key references users on delete cascade,

@@ -54,10 +54,19 @@ create table reactions (
 create index on reactions (post_id, serial_number) where post_id is not null;
 create index on reactions (story_id, serial_number) where story_id is not null;
 
--- Triggers maintain the counts, because an account deletion removes rows by cascade.
+-- A post's counts cover the rows of users who are not suspended. Triggers maintain
+-- them, because an account deletion removes rows by cascade.
+create function get_count_change(operation text, author_id uuid) returns integer language sql as $$
+  select case
+    when exists (select from users where id = author_id and suspended_at is not null) then 0
+    when operation = 'INSERT' then 1
+    else -1
+  end
+$$;
+
 create function update_reaction_count() returns trigger language plpgsql as $$
 begin
-  update posts set reaction_count = reaction_count + case tg_op when 'INSERT' then 1 else -1 end
+  update posts set reaction_count = reaction_count + get_count_change(tg_op, coalesce(new.user_id, old.user_id))
   where id = coalesce(new.post_id, old.post_id);
   return null;
 end $$;
@@ -67,10 +76,26 @@ for each row execute function update_reaction_count();
 
 create function update_comment_count() returns trigger language plpgsql as $$
 begin
-  update posts set comment_count = comment_count + case tg_op when 'INSERT' then 1 else -1 end
+  update posts set comment_count = comment_count + get_count_change(tg_op, coalesce(new.user_id, old.user_id))
   where id = coalesce(new.post_id, old.post_id);
   return null;
 end $$;
 
 create trigger update_comment_count after insert or delete on comments
 for each row execute function update_comment_count();
+
+create function apply_suspension_to_counts() returns trigger language plpgsql as $$
+declare
+  direction integer := case when new.suspended_at is null then 1 else -1 end;
+begin
+  update posts set reaction_count = reaction_count + direction
+  where id in (select post_id from reactions where user_id = new.id);
+  update posts set comment_count = comment_count + direction * row_count
+  from (select post_id, count(*) as row_count from comments where user_id = new.id group by post_id) as counts
+  where id = post_id;
+  return null;
+end $$;
+
+create trigger apply_suspension_to_counts after update of suspended_at on users
+for each row when ((old.suspended_at is null) <> (new.suspended_at is null))
+execute function apply_suspension_to_counts();

@@ -7,6 +7,7 @@ import {
 } from '../../src/contract/common';
 import type { Person } from '../../src/contract/people';
 import type { ServerContext } from '../context';
+import { executeWithIndexScans } from '../database/indexScans';
 import type { Tables } from '../database/tables';
 import { createPage, decodeCursor } from '../http/pagination';
 import { attachPeople } from './people';
@@ -25,14 +26,14 @@ export async function loadPersonPage<Table extends keyof Tables>(
   const isAfterCursor = lastRow
     ? sql<boolean>`(created_at, user_id) < (${lastRow.createdAt}, ${lastRow.userId})`
     : sql.lit(true);
-  const rows = await context.db
+  const query = context.db
     .selectFrom(relations.as('relations'))
     .select(['createdAt', 'userId'])
     .where(isAfterCursor)
     .orderBy('createdAt', 'desc')
     .orderBy('userId', 'desc')
-    .limit(PAGE_SIZE + 1)
-    .execute();
+    .limit(PAGE_SIZE + 1);
+  const rows = await executeWithIndexScans(context.db, query);
   const page = createPage(rows, PAGE_SIZE, row => row);
   const rowsWithPeople = await attachPeople(context, viewerId, page.items);
   return { ...page, items: rowsWithPeople.map(row => row.person) };

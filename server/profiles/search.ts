@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Person } from '../../src/contract/people';
 import type { ServerContext } from '../context';
+import { executeWithIndexScans } from '../database/indexScans';
 import { attachPeople } from './people';
 import { isListedAccount } from './visibility';
 
@@ -13,7 +14,7 @@ export async function findPeopleByName(
   name: string,
 ): Promise<Person[]> {
   const prefix = sql<string>`nullif(normalize_name(${name}), '')`;
-  const rows = await context.db
+  const query = context.db
     .selectFrom('nameSuffixes')
     .innerJoin('users', 'users.id', 'nameSuffixes.userId')
     .select('userId')
@@ -22,8 +23,8 @@ export async function findPeopleByName(
     .where(isListedAccount(viewerId))
     .orderBy('suffix')
     .orderBy('userId')
-    .limit(MAX_RESULT_COUNT)
-    .execute();
+    .limit(MAX_RESULT_COUNT);
+  const rows = await executeWithIndexScans(context.db, query);
   const matches = await attachPeople(context, viewerId, rows);
   // Several words of one name can match.
   return [...new Set(matches.map(match => match.person))];

@@ -1,3 +1,4 @@
+import { simulateSession } from '../../dev/demo/simulateSession';
 import { listNearbyPeople } from '../../src/contract/discover';
 import { followPerson, getProfile } from '../../src/contract/people';
 import { getCurrentUser } from '../../src/contract/users';
@@ -98,7 +99,17 @@ test("a profile opens the person's session without its notes", async ({
   openFeed,
 }) => {
   const author = await createArcher('Kenji');
-  await author.addPost(await saveRound(author, { notes: 'Sore shoulder' }));
+  // Every arrow is at the same point of the 9 ring.
+  const session = simulateSession({
+    roundCode: 'wa720_70',
+    bowType: 'recurve',
+    date: new Date(2026, 5, 13),
+    spread: 0,
+    offset: { x: 0.15, y: 0 },
+    seed: 1,
+  });
+  await author.saveSession({ ...session, notes: 'Sore shoulder' });
+  await author.addPost({ sessionId: session.id });
   const phone = await openFeed(await createArcher('Maya'));
   await phone.tapButton(/^Kenji/);
   await phone.tapButton('All sessions');
@@ -106,6 +117,7 @@ test("a profile opens the person's session without its notes", async ({
   await phone.tapButton(/^WA 70m/);
 
   await expect(phone.getByTestId('total')).toHaveText('648');
+  await expect(phone.getText('72 arrows placed')).toBeVisible();
   await expect(phone.getText(/Sore shoulder/)).toBeHidden();
   await phone.saveScreenshot('profile-shared-session');
 });

@@ -1,7 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
+import {
+  getPositionedArrows,
+  MIN_GROUP_ARROW_COUNT,
+} from '../../archery/groups';
 import {
   getVisibleData,
   QueryPlaceholder,
@@ -14,6 +17,8 @@ import { getSharedSession } from '../../contract/sharedSessions';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useFormat } from '../../hooks/useFormat';
 import { getSessionTitle, joinDetails } from '../../i18n/archeryLabels';
+import { CollapsibleCard } from '../train/analysis/detail/CollapsibleCard';
+import { GroupSection } from '../train/analysis/detail/GroupSection';
 
 /** A session as other people see it: read-only and without notes. */
 export function SharedSessionScreen({
@@ -45,10 +50,15 @@ export function SharedSessionScreen({
     >
       <StaleDataBanner query={query} />
       <TotalsBar session={session} />
+      {getPositionedArrows(session.ends).length >= MIN_GROUP_ARROW_COUNT && (
+        <CollapsibleCard title={t('analysis.heatmap.title')}>
+          <GroupSection session={session} />
+        </CollapsibleCard>
+      )}
       {session.ends.length > 0 && (
-        <Card>
+        <CollapsibleCard title={t('analysis.scoreSheet')}>
           <ScoreSheet session={session} />
-        </Card>
+        </CollapsibleCard>
       )}
     </Screen>
   );

@@ -75,6 +75,10 @@ async function prepareAccount(login: string) {
     '👏',
   );
   await other.addComment(await account.addPost(readVideo('60s.mp4')), 'Nice');
+  await account.setReaction(
+    { kind: 'post', id: await other.addPost(await createPhoto()) },
+    '🔥',
+  );
   await account.uploadFile(await createPhoto());
   for (const [actor, { userId: id }] of [
     [account, other],

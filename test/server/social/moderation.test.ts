@@ -6,7 +6,7 @@ import {
   type ReportReason,
   type ReportTarget,
 } from '../../../src/contract/moderation';
-import { getProfile } from '../../../src/contract/people';
+import { blockPerson, getProfile } from '../../../src/contract/people';
 import { getStoryRail } from '../../../src/contract/stories';
 import { getCurrentUser } from '../../../src/contract/users';
 import { createPhoto } from '../../socialFixtures';
@@ -173,4 +173,34 @@ test('restore-account undoes a suspension', async () => {
 
   expect((await offender.send(getCurrentUser)).status).toBe(200);
   expect(await listVisibleKinds(bystander)).toEqual(CONTENT_KINDS);
+});
+
+describe("a post's counts", () => {
+  beforeEach(async () => {
+    await offender.setReaction({ kind: 'post', id: bystanderPostId }, '🔥');
+    await server.runOperatorCommand('suspend-account', offender.userId);
+  });
+
+  test('leave out a suspended account once, also for a viewer who blocked it', async () => {
+    await reporter.call(blockPerson, { params: { id: offender.userId } });
+
+    expect(await fetchPost(reporter, bystanderPostId)).toMatchObject({
+      reactionCount: 0,
+      commentCount: 0,
+    });
+  });
+
+  test('are right after a removal during a suspension that is then undone', async () => {
+    await server.runOperatorCommand(
+      'remove-content',
+      'comment',
+      targetIds.comment,
+    );
+    await server.runOperatorCommand('restore-account', offender.userId);
+
+    expect(await fetchPost(reporter, bystanderPostId)).toMatchObject({
+      reactionCount: 1,
+      commentCount: 0,
+    });
+  });
 });

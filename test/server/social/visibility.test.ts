@@ -58,7 +58,7 @@ const EXPECTED_VIEWERS = [
   ['postComment', NOT_BLOCKED, FOLLOWERS],
   ['story', NOT_BLOCKED, FOLLOWERS],
   ['searchResult', NOT_BLOCKED, []],
-  ['publicRanking', NOT_BLOCKED, ['owner']],
+  ['publicRanking', NOT_BLOCKED, []],
   [
     'discoverResult',
     NOT_BLOCKED.filter(viewer => viewer !== 'owner'),
