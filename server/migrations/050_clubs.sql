@@ -1,7 +1,7 @@
 create table clubs (
   id uuid primary key default gen_random_uuid(),
   -- Always an admin member. An account deletion hands the club over or deletes it first.
-  owner_id uuid not null references users,
+  owner_id uuid not null,
   name text not null,
   search_name text not null,
   verified boolean not null default false,
@@ -10,7 +10,6 @@ create table clubs (
   invitation_code text not null unique,
   created_at timestamptz not null
 );
-create index on clubs (owner_id);
 create index on clubs (search_name, id);
 
 create table club_teams (
@@ -46,6 +45,10 @@ create table club_members (
 create index on club_members (club_id, search_name, id) include (left_at);
 create index on club_members (team_id, search_name, id);
 create index on club_members (former_user_id) where former_user_id is not null;
+
+-- A reference to users would deadlock when an owner and their successor are deleted together.
+alter table clubs add foreign key (owner_id, id) references club_members (user_id, club_id)
+  deferrable initially deferred;
 
 create table club_join_requests (
   club_id uuid not null references clubs on delete cascade,
