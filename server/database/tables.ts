@@ -1,5 +1,4 @@
 import type { Kysely, Transaction } from 'kysely';
-import type { AccountsTables } from '../accounts/tables';
 import type { AuthTables } from '../auth/tables';
 import type { BillingTables } from '../billing/tables';
 import type { ClubsTables } from '../clubs/tables';
@@ -29,7 +28,6 @@ export type Tables = SystemTables &
   FeedTables &
   ProfilesTables &
   ModerationTables &
-  AccountsTables &
   ClubsTables &
   CompetitionsTables;
 

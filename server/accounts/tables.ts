@@ -1,1 +1,0 @@
-export type AccountsTables = Record<never, never>;
