@@ -92,7 +92,7 @@ test('a York of 144 nines prints on one A4 page', async ({
   const phone = await openPhone(account);
   await phone.tapButton(/^York/);
   await phone.tapButton('More actions');
-  await phone.tapButton('Score sheet');
+  await phone.tapButton('Printable score sheet');
   await phone.fillField('Club', 'Стрела Забайкалья');
   const html = await readSharedFile(phone, 'Print or share as PDF');
   await phone.saveScreenshot('transfer-sheet');

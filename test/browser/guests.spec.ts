@@ -116,7 +116,7 @@ test("a friend's card is shared under their own name", async ({
 
   await phone.tapButton(/Bo · Today.*60$/);
   await phone.tapButton('More actions');
-  await phone.tapButton('Score sheet');
+  await phone.tapButton('Printable score sheet');
   const html = await readSharedFile(phone, 'Print or share as PDF');
 
   expect(html.replace(/<[^>]*>/g, '')).toMatch(/BoCompound.*Grand total60663/);

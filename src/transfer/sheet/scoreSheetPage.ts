@@ -46,7 +46,7 @@ export function createScoreSheetPage(
   details: SheetDetails,
 ): Page {
   const caption = joinDetails(
-    t('transfer.sheet.title'),
+    t('transfer.sheet.caption'),
     t('common.appName'),
     !isCardComplete(session) && t('transfer.sheet.incomplete'),
   );

@@ -32,6 +32,15 @@ export function ScoreFilePreview({
   const save = useSaveTrainingData();
   const header = { title: t('transfer.import.title'), subtitle: fileName };
 
+  function formatDateRange(first: string, last: string): string {
+    return first === last
+      ? formatDate(first)
+      : t('transfer.import.dateRange', {
+          first: formatDate(first),
+          last: formatDate(last),
+        });
+  }
+
   if (!preview) {
     return (
       <Screen {...header}>
@@ -73,13 +82,7 @@ export function ScoreFilePreview({
             : []),
           { label: t('transfer.points'), value: preview.total },
         ]}
-        caption={
-          dateRange &&
-          t('transfer.import.dateRange', {
-            first: formatDate(dateRange.first),
-            last: formatDate(dateRange.last),
-          })
-        }
+        caption={dateRange && formatDateRange(dateRange.first, dateRange.last)}
       />
       {duplicateCount > 0 && (
         <Banner
