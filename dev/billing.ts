@@ -1,3 +1,4 @@
+import { v5 as deriveUuid } from 'uuid';
 import {
   PRO_PRODUCT_IDS,
   type ProPlan,
@@ -23,7 +24,8 @@ export function createTestReceipt(plan: ProPlan, userId: string): Receipt {
   const purchaseDate = Date.now();
   const token = JSON.stringify({
     environment: 'Development',
-    originalTransactionId: userId,
+    // Stable for a buyer but, like a store's, not their id: the purchase outlives the account.
+    originalTransactionId: deriveUuid('subscription', userId),
     productId: PRO_PRODUCT_IDS[plan],
     appAccountToken: userId,
     purchaseDate,
