@@ -18,7 +18,7 @@ export async function getBracketDetail(
   return {
     ...bracket,
     competition,
-    archers: await listEntries(scope, bracket.seedEntryIds),
+    archers: await listEntries(scope, { entryIds: bracket.seedEntryIds }),
     matches: await db
       .selectFrom('competitionMatches')
       .select(['matchNumber', 'ends', 'calls'])

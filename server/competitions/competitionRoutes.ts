@@ -8,6 +8,7 @@ import {
   createCompetition,
   deleteCompetition,
   getBoard,
+  getBoardChanges,
   listCompetitions,
   setReferees,
   startCompetition,
@@ -91,6 +92,20 @@ export const competitionRoutes = [
       .orderBy('searchName')
       .execute(),
   })),
+
+  bindCompetitionRead(getBoardChanges, async (scope, { query }) => {
+    const { revision, reloadRevision } = await scope.db
+      .selectFrom('competitions')
+      .select(['revision', 'reloadRevision'])
+      .where('id', '=', scope.competition.id)
+      .executeTakeFirstOrThrow();
+    const canCatchUp =
+      reloadRevision <= query.sinceRevision && query.sinceRevision <= revision;
+    return {
+      revision,
+      entries: canCatchUp ? await listEntries(scope, query) : null,
+    };
+  }),
 
   bindCompetitionWrite(updateCompetition, (scope, { body }) => {
     requireOrganizer(scope);

@@ -110,10 +110,7 @@ async function insertEntries(
   }
   return {
     name: 'entry:update',
-    entries: await listEntries(
-      scope,
-      rows.map(row => row.id),
-    ),
+    entries: await listEntries(scope, { entryIds: rows.map(row => row.id) }),
   };
 }
 

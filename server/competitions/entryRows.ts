@@ -3,10 +3,16 @@ import type { Entry } from '../../src/contract/competitions';
 import { createNotFoundError } from '../http/apiError';
 import type { CompetitionScope } from './scope';
 
-/** The competition's entries in slot order; only those in `entryIds` if it is given. */
+interface EntryFilter {
+  entryIds?: string[];
+  /** Keeps the entries that changed after this revision. */
+  sinceRevision?: number;
+}
+
+/** The competition's entries in slot order. */
 export function listEntries(
   { db, competition }: CompetitionScope,
-  entryIds?: string[],
+  { entryIds, sinceRevision = -1 }: EntryFilter = {},
 ): Promise<Entry[]> {
   return db
     .selectFrom('competitionArchers')
@@ -23,6 +29,7 @@ export function listEntries(
       'result',
     ])
     .where('competitionId', '=', competition.id)
+    .where('revision', '>', sinceRevision)
     .$if(entryIds !== undefined, query =>
       query.where('id', '=', sql<string>`any(${entryIds})`),
     )
@@ -34,7 +41,7 @@ export async function getEntry(
   scope: CompetitionScope,
   entryId: string,
 ): Promise<Entry> {
-  const [entry] = await listEntries(scope, [entryId]);
+  const [entry] = await listEntries(scope, { entryIds: [entryId] });
   if (!entry) {
     throw createNotFoundError('Entry');
   }

@@ -28,6 +28,7 @@ export interface CompetitionsTables {
     clubId: string;
     status: Generated<CompetitionStatus>;
     revision: Generated<number>;
+    reloadRevision: Generated<number>;
     startedAt: string | null;
     closedAt: string | null;
   };
@@ -41,9 +42,14 @@ export interface CompetitionsTables {
     slotIndex: number;
     status: Generated<EntryStatus>;
     result: EntryResult;
+    revision: Generated<number>;
   };
   /** A read-only view. */
-  competitionArchers: Entry & { competitionId: string; sessionId: string };
+  competitionArchers: Entry & {
+    competitionId: string;
+    sessionId: string;
+    revision: number;
+  };
   competitionEnds: {
     entryId: string;
     endIndex: number;

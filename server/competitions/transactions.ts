@@ -46,9 +46,11 @@ type WriteHandler<Input> = (
 const lockCompetition = definePreparedQuery(
   'select from competitions where id = $1 for no key update',
 );
-const updateRevision = definePreparedQuery(
-  'update competitions set revision = $2 where id = $1',
-);
+const updateRevision = definePreparedQuery(`
+  with changed_entries as (update competition_entries set revision = $2 where id = any ($3))
+  update competitions set revision = $2, reload_revision = case when $4 then $2 else reload_revision end
+  where id = $1
+`);
 
 /** The row lock serializes a competition's writes, so revisions have no gaps and no write overtakes a close. */
 async function runWrite(
@@ -65,7 +67,12 @@ async function runWrite(
       return null;
     }
     const revision = scope.competition.revision + 1;
-    await updateRevision(transaction, [competitionId, revision]);
+    await updateRevision(transaction, [
+      competitionId,
+      revision,
+      result.entries.map(entry => entry.id),
+      result.name === 'competition:update',
+    ]);
     return { ...result, revision };
   });
   if (change) {

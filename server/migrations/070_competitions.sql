@@ -7,6 +7,8 @@ create table competitions (
   round_code text not null,
   status text not null default 'draft' check (status in ('draft', 'live', 'closed')),
   revision integer not null default 0,
+  -- The last revision that changed more than some entries.
+  reload_revision integer not null default 0,
   started_at timestamptz,
   closed_at timestamptz
 );
@@ -34,6 +36,8 @@ create table competition_entries (
   status text not null default 'active' check (status in ('active', 'retired', 'absent', 'disqualified')),
   -- Derived from the entry's ends, disputes and rulings.
   result jsonb not null,
+  -- The competition's revision at the entry's last change.
+  revision integer not null default 0,
   unique (member_id, competition_id),
   unique (competition_id, slot_index) deferrable,
   check ((member_id is null) <> (guest_name is null))
@@ -42,7 +46,7 @@ create table competition_entries (
 -- Entries with their archers, following a member who was merged into another.
 create view competition_archers as
 select entry.id, entry.competition_id, entry.session_id, entry.bow_type, entry.gender,
-  entry.age_group, entry.slot_index, entry.status, entry.result, member.id as member_id,
+  entry.age_group, entry.slot_index, entry.status, entry.result, entry.revision, member.id as member_id,
   coalesce(member.user_id, member.former_user_id) as user_id,
   coalesce(entry.guest_name, member.name) as name
 from competition_entries as entry

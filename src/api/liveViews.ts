@@ -1,27 +1,32 @@
 import type { Broadcast } from '../contract/competitionEvents';
-import type { Board } from '../contract/competitions';
+import type { Board, BoardChanges } from '../contract/competitions';
 import type { LiveView } from './followCompetition';
 
 interface BoardCache {
   getBoard(): Board | undefined;
   setBoard(board: Board): void;
-  refetch(): Promise<unknown>;
+  fetchChanges(sinceRevision: number): Promise<BoardChanges>;
+  reloadBoard(): Promise<unknown>;
 }
 
-function mergeBroadcast(board: Board, broadcast: Broadcast): Board {
+function mergeChanges(
+  board: Board,
+  changes: Pick<Broadcast, 'revision' | 'entries'>,
+): Board {
   const entries = [...board.entries];
-  for (const entry of broadcast.entries) {
+  for (const entry of changes.entries) {
     const index = entries.findIndex(({ id }) => id === entry.id);
     entries[index === -1 ? entries.length : index] = entry;
   }
-  return { ...board, revision: broadcast.revision, entries };
+  return { ...board, revision: changes.revision, entries };
 }
 
 /** Takes changed entries from the broadcasts themselves, so a score costs a viewer no request. */
 export function createBoardView({
   getBoard,
   setBoard,
-  refetch,
+  fetchChanges,
+  reloadBoard,
 }: BoardCache): LiveView {
   return {
     getRevision: () => getBoard()?.revision ?? -1,
@@ -30,10 +35,20 @@ export function createBoardView({
       if (!board || name === 'competition:update') {
         return false;
       }
-      setBoard(mergeBroadcast(board, broadcast));
+      setBoard(mergeChanges(board, broadcast));
       return true;
     },
-    refetch,
+    // A whole hall reconnects at once, so each viewer fetches only what it missed.
+    async refetch() {
+      const staleBoard = getBoard();
+      const changes = staleBoard && (await fetchChanges(staleBoard.revision));
+      const board = getBoard();
+      if (!board || !changes?.entries) {
+        await reloadBoard();
+      } else if (changes.revision >= board.revision) {
+        setBoard(mergeChanges(board, { ...changes, entries: changes.entries }));
+      }
+    },
   };
 }
 

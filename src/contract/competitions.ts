@@ -112,6 +112,22 @@ export const getBoard = defineRoute({
   response: boardSchema,
 });
 
+const boardChangesSchema = z.object({
+  revision: z.int(),
+  /** Null if more than entries changed, so that the whole board must be refetched. */
+  entries: z.array(entrySchema).nullable(),
+});
+export type BoardChanges = z.infer<typeof boardChangesSchema>;
+
+export const getBoardChanges = defineRoute({
+  method: 'GET',
+  path: '/competitions/:competitionId/changes',
+  summary: 'Get the entries that changed after a revision (member)',
+  params: competitionParamsSchema,
+  query: z.object({ sinceRevision: z.coerce.number().int().min(0) }),
+  response: boardChangesSchema,
+});
+
 export const updateCompetition = defineRoute({
   method: 'PUT',
   path: '/competitions/:competitionId',

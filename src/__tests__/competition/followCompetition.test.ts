@@ -18,11 +18,12 @@ async function openFollower() {
   const connection = new EmitterConnection();
   let serverBoard = buildBoard(0, 0);
   let board = serverBoard;
-  const refetch = jest.fn(async () => (board = serverBoard));
+  const fetchChanges = jest.fn(async () => serverBoard);
   const view = createBoardView({
     getBoard: () => board,
     setBoard: newBoard => (board = newBoard),
-    refetch,
+    reloadBoard: async () => (board = serverBoard),
+    fetchChanges,
   });
   const stopFollowing = followCompetition({
     connection,
@@ -40,7 +41,7 @@ async function openFollower() {
   }
   return {
     connection,
-    refetch,
+    fetchChanges,
     commitTotal,
     stopFollowing,
     getTotal: () => board.entries[0]!.result.total,
@@ -53,13 +54,14 @@ afterEach(() => jest.useRealTimers());
 test.each(['score:update', 'arrow:dispute', 'arrow:resolve'] as const)(
   '%s updates the board without a request',
   async name => {
-    const { connection, refetch, commitTotal, getTotal } = await openFollower();
+    const { connection, fetchChanges, commitTotal, getTotal } =
+      await openFollower();
 
     connection.deliverBroadcast(name, commitTotal(30));
     await jest.advanceTimersByTimeAsync(2 * REVISION_CHECK_INTERVAL_MS);
 
     expect(getTotal()).toBe(30);
-    expect(refetch).not.toHaveBeenCalled();
+    expect(fetchChanges).not.toHaveBeenCalled();
   },
 );
 
@@ -111,8 +113,9 @@ test('after a disconnect the client rejoins and refetches', async () => {
 });
 
 test('a failed refetch is tried again', async () => {
-  const { connection, refetch, commitTotal, getTotal } = await openFollower();
-  refetch.mockRejectedValueOnce(new Error('Network Error'));
+  const { connection, fetchChanges, commitTotal, getTotal } =
+    await openFollower();
+  fetchChanges.mockRejectedValueOnce(new Error('Network Error'));
 
   connection.deliverBroadcast('competition:update', commitTotal(30));
   await jest.advanceTimersByTimeAsync(REVISION_CHECK_INTERVAL_MS);

@@ -1,8 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { isPermanentError } from '../../api/apiError';
 import { createBoardView } from '../../api/liveViews';
-import { getBoard, type Board } from '../../contract/competitions';
+import {
+  getBoard,
+  getBoardChanges,
+  type Board,
+} from '../../contract/competitions';
 import { useAccount } from '../useAccount';
 import { getQueryKey } from '../useApiQuery';
 import { useLiveView } from './useLiveView';
@@ -18,19 +23,32 @@ export function useBoard(competitionId: string): LiveBoard {
     () => getQueryKey(getBoard, { params: { competitionId } }),
     [competitionId],
   );
-  const view = useMemo(
-    () =>
-      createBoardView({
-        getBoard: () => queryClient.getQueryData(queryKey),
-        setBoard: board => queryClient.setQueryData(queryKey, board),
-        refetch: () =>
-          queryClient.invalidateQueries(
-            { queryKey },
-            { throwOnError: true, cancelRefetch: false },
-          ),
-      }),
-    [queryClient, queryKey],
-  );
+  const view = useMemo(() => {
+    const reloadBoard = (): Promise<void> =>
+      queryClient.invalidateQueries(
+        { queryKey },
+        { throwOnError: true, cancelRefetch: false },
+      );
+    return createBoardView({
+      getBoard: () => queryClient.getQueryData(queryKey),
+      setBoard: board => queryClient.setQueryData(queryKey, board),
+      reloadBoard,
+      async fetchChanges(sinceRevision) {
+        try {
+          return await api.call(getBoardChanges, {
+            params: { competitionId },
+            query: { sinceRevision },
+          });
+        } catch (error) {
+          if (isPermanentError(error)) {
+            // The query must fail too, so that the screen shows the refusal.
+            await reloadBoard();
+          }
+          throw error;
+        }
+      },
+    });
+  }, [api, queryClient, competitionId, queryKey]);
 
   async function fetchBoard(signal: AbortSignal): Promise<Board> {
     const startRevision = view.getRevision();

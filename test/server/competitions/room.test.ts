@@ -10,7 +10,7 @@ import {
   joinCompetitionEvent,
   type Broadcast,
 } from '../../../src/contract/competitionEvents';
-import { getBoard } from '../../../src/contract/competitions';
+import { getBoard, getBoardChanges } from '../../../src/contract/competitions';
 import { buildEnd, buildRuling, submitEnds } from '../../competitionFactory';
 import {
   startTestServer,
@@ -86,6 +86,35 @@ test('scores, disputes and rulings reach a viewer on another process, with conse
       },
     ],
   ]);
+});
+
+test('a viewer who was away fetches only the entries that changed', async () => {
+  const competition = await club.createLiveCompetition();
+  const { revision } = await competition.getBoard();
+  await submitEnds(club.ben, competition.benEntry, ['9 9 9', '8 8 8']);
+
+  const changes = await club.viewer.call(getBoardChanges, {
+    params: competition.params,
+    query: { sinceRevision: revision },
+  });
+
+  expect(changes).toMatchObject({
+    revision: revision + 2,
+    entries: [{ name: 'Ben Okoro', result: { total: 51 } }],
+  });
+});
+
+test('a viewer who missed the close is told to refetch the whole board', async () => {
+  const competition = await club.createLiveCompetition();
+  const { revision } = await competition.getBoard();
+  await competition.close();
+
+  const changes = await club.viewer.call(getBoardChanges, {
+    params: competition.params,
+    query: { sinceRevision: revision },
+  });
+
+  expect(changes.entries).toBeNull();
 });
 
 test.each([getBoard, getTargetCards, listRulings])(
