@@ -27,13 +27,21 @@ const developmentImports = {
   message: 'Shipped code must not import dev/, test/ or scripts/.',
 };
 
+const iconIndexImport = {
+  name: 'lucide-react-native',
+  message: 'Import icons from src/icons.ts.',
+};
+
 function restrictImports(files, ...patterns) {
   return {
     files,
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [developmentImports, ...patterns] },
+        {
+          paths: [iconIndexImport],
+          patterns: [developmentImports, ...patterns],
+        },
       ],
     },
   };

@@ -25,6 +25,7 @@ module.exports = {
       testMatch: ['<rootDir>/src/__tests__/**/*.test.tsx'],
       testEnvironment: '@shopify/react-native-skia/jestEnv.js',
       setupFiles: ['<rootDir>/test/reactNativeSetup.ts'],
+      transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: ignoreAllExcept(APP_ESM_PACKAGES),
     },
     {

@@ -1,4 +1,4 @@
-import { UserPlus } from 'lucide-react-native';
+import { UserPlus } from '../src/icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../src/components/Avatar';

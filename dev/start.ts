@@ -1,4 +1,3 @@
-import { createServer as createViteServer } from 'vite';
 import { exitWithError } from '../server/exitWithError';
 import { seedDemoData } from './demo/seedDemoData';
 import { DEV_API_PORT, DEV_APP_PORT } from './ports';
@@ -14,6 +13,8 @@ async function startDevelopment(): Promise<void> {
   });
   await seedDemoData(server);
 
+  // tsx would compile a static import of Vite, which breaks the code that Vite injects into pages.
+  const { createServer: createViteServer } = await import('vite');
   const vite = await createViteServer({
     ...viteConfig,
     define: {

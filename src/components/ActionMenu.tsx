@@ -1,4 +1,4 @@
-import { Ellipsis, type LucideIcon } from 'lucide-react-native';
+import { Ellipsis, type LucideIcon } from '../icons';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';

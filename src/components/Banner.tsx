@@ -1,4 +1,4 @@
-import { Info, TriangleAlert, type LucideIcon } from 'lucide-react-native';
+import { Info, TriangleAlert, type LucideIcon } from '../icons';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createThemedStyles, RADII, useTheme } from '../theme';

@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIcon } from '../icons';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADII, useTheme } from '../theme';

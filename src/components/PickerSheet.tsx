@@ -1,4 +1,4 @@
-import { Check, SearchX } from 'lucide-react-native';
+import { Check, SearchX } from '../icons';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';

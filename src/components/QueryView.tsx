@@ -1,4 +1,4 @@
-import { CircleAlert, WifiOff } from 'lucide-react-native';
+import { CircleAlert, WifiOff } from '../icons';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isNetworkError, isPermanentError } from '../api/apiError';

@@ -1,4 +1,4 @@
-import { Search } from 'lucide-react-native';
+import { Search } from '../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { ChartLine, Newspaper, Target, User, Users } from 'lucide-react-native';
+import { ChartLine, Newspaper, Target, User, Users } from '../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

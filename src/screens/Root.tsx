@@ -7,7 +7,7 @@ import { Toast } from '../components/Toast';
 import { AccountContext, useUser } from '../hooks/useAccount';
 import { useAppStores, usePreference } from '../hooks/useAppStores';
 import { useBackgroundSync } from '../hooks/useBackgroundSync';
-import { useLockScreenCounter } from '../hooks/useLockScreenCounter';
+import { useLockScreenCounter } from '../hooks/train/useLockScreenCounter';
 import { ThemeContext, THEMES } from '../theme';
 import { ProfileSetupScreen } from './account/ProfileSetupScreen';
 import { SignInScreen } from './account/SignInScreen';

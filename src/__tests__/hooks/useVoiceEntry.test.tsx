@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { buildRoundSession } from '../../../test/sessionFactory';
 import { getOpenEnd } from '../../archery/sessionProgress';
-import { useVoiceEntry } from '../../hooks/useVoiceEntry';
+import { useVoiceEntry } from '../../hooks/train/useVoiceEntry';
 import { ServicesContext, type Services } from '../../services/services';
 
 jest.mock('@react-navigation/native', () => ({

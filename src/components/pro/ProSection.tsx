@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { Lock } from 'lucide-react-native';
+import { Lock } from '../../icons';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsPro } from '../../hooks/useIsPro';
+import { useIsPro } from '../../hooks/pro/useIsPro';
 import { Button } from '../Button';
 
 /** Renders `children` for a Pro account; otherwise a button that opens the Paywall. */

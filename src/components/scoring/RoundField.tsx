@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ROUND_SETTINGS, type Round } from '../../archery/round';
 import { roundByCode, ROUNDS } from '../../archery/rounds';
 import { countPlannedArrows, getStage } from '../../archery/stages';
-import { useRecentSessions } from '../../hooks/useRecentSessions';
+import { useRecentSessions } from '../../hooks/train/useRecentSessions';
 import { getDistanceLabel, joinDetails } from '../../i18n/archeryLabels';
 import type { PickerOption } from '../PickerSheet';
 import { SelectField } from '../SelectField';

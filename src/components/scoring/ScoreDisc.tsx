@@ -1,4 +1,4 @@
-import { Check, Minus } from 'lucide-react-native';
+import { Check, Minus } from '../../icons';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import type { ScoreKey } from '../../archery/face';

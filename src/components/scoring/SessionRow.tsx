@@ -1,4 +1,4 @@
-import { FileText } from 'lucide-react-native';
+import { FileText } from '../../icons';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SessionSummary } from '../../archery/sessionSummary';

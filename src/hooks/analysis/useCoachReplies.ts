@@ -8,7 +8,7 @@ import {
 import type { Collection, LocalDatabase } from '../../sync/localDatabase';
 import { useAccount } from '../useAccount';
 import { useIsOnline } from '../useIsOnline';
-import { useIsPro } from '../useIsPro';
+import { useIsPro } from '../pro/useIsPro';
 
 interface CoachQuery {
   data: CoachReply[] | undefined;

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasSight } from '../../archery/equipment';
 import type { BowType } from '../../archery/session';
-import { useIsPro } from '../useIsPro';
+import { useIsPro } from '../pro/useIsPro';
 
 export interface SightAdviceSheetState {
   title: string;

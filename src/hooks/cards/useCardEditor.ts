@@ -3,10 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Language } from '../../contract/users';
 import type { SessionRepository } from '../../sync/sessionRepository';
 import type { ColorScheme } from '../../theme';
-import {
-  useMediaPicking,
-  type MediaPermission,
-} from '../social/useMediaPicking';
+import { useMediaPicking, type MediaPermission } from '../useMediaPicking';
 import { useUser } from '../useAccount';
 import { usePreference } from '../useAppStores';
 import { useFormat } from '../useFormat';

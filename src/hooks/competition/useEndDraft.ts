@@ -8,7 +8,7 @@ import {
   useCardEntry,
   type ArrowEntry,
   type CardStorage,
-} from '../useArrowEntry';
+} from '../train/useArrowEntry';
 
 interface DraftOptions {
   /** The confirmed ends. Its id is the draft's key, and it must be stable between arrows. */

@@ -19,7 +19,7 @@ import {
   type ComposerAttachment,
   type RenderedImage,
 } from './composerAttachment';
-import { useMediaPicking, type MediaPermission } from './useMediaPicking';
+import { useMediaPicking, type MediaPermission } from '../useMediaPicking';
 import { useTermsGate, type TermsPrompt } from './useTermsGate';
 
 const MAX_PHOTO_SIDE_PX = 1920;

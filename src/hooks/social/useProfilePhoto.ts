@@ -7,7 +7,7 @@ import { uploadFile } from '../../api/uploadFile';
 import { useAccount } from '../useAccount';
 import { useConfirmation } from '../useConfirmation';
 import { useToast } from '../useToast';
-import { useMediaPicking, type MediaPermission } from './useMediaPicking';
+import { useMediaPicking, type MediaPermission } from '../useMediaPicking';
 
 const MAX_PHOTO_SIDE_PX = 512;
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Ban, Flag, type LucideIcon } from 'lucide-react-native';
+import { Ban, Flag, type LucideIcon } from '../../icons';
 import { useTranslation } from 'react-i18next';
 import type { ReportTarget } from '../../contract/moderation';
 import { blockPerson, type Person } from '../../contract/people';

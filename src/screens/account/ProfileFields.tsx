@@ -5,7 +5,7 @@ import { BowTypeField } from '../../components/BowTypeField';
 import { ChipGroup } from '../../components/ChipGroup';
 import { FormTextField } from '../../components/FormFields';
 import { USER_ROLES, type UserRole } from '../../contract/users';
-import type { ProfileForm } from '../../hooks/useProfileForm';
+import type { ProfileForm } from '../../hooks/account/useProfileForm';
 
 interface Props {
   form: ProfileForm;

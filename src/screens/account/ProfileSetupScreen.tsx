@@ -1,4 +1,4 @@
-import { LogOut } from 'lucide-react-native';
+import { LogOut } from '../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
@@ -8,8 +8,8 @@ import { IconButton } from '../../components/IconButton';
 import { PermissionBanner } from '../../components/PermissionBanner';
 import { Screen } from '../../components/Screen';
 import { SwitchRow } from '../../components/SwitchRow';
-import { useProfileSetup } from '../../hooks/useProfileSetup';
-import { useSignOut } from '../../hooks/useSignOut';
+import { useProfileSetup } from '../../hooks/account/useProfileSetup';
+import { useSignOut } from '../../hooks/account/useSignOut';
 import { LanguageField } from './LanguageField';
 import { ProfileFields } from './ProfileFields';
 

@@ -7,7 +7,7 @@ import {
   ShieldCheck,
   Trash2,
   UserPen,
-} from 'lucide-react-native';
+} from '../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -16,8 +16,8 @@ import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useUser } from '../../hooks/useAccount';
 import { usePreference } from '../../hooks/useAppStores';
-import { useSignOut } from '../../hooks/useSignOut';
-import { useSyncCounts } from '../../hooks/useSyncCounts';
+import { useSignOut } from '../../hooks/account/useSignOut';
+import { useSyncCounts } from '../../hooks/account/useSyncCounts';
 import { APPEARANCES } from '../../stores/preferencesStore';
 import { CategoryRow, ProRow } from '../stats/SettingsRows';
 import { LanguageField } from './LanguageField';

@@ -1,4 +1,4 @@
-import { ChartLine, CloudOff, Users } from 'lucide-react-native';
+import { ChartLine, CloudOff, Users } from '../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -8,7 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Row } from '../../components/Row';
 import { useErrorText } from '../../hooks/useErrorText';
-import { useSignIn } from '../../hooks/useSignIn';
+import { useSignIn } from '../../hooks/account/useSignIn';
 import { useServices } from '../../services/services';
 import { createThemedStyles, SCREEN_PADDING, useTheme } from '../../theme';
 

@@ -1,10 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  CloudCheck,
-  CloudUpload,
-  RefreshCw,
-  Trash2,
-} from 'lucide-react-native';
+import { CloudCheck, CloudUpload, RefreshCw, Trash2 } from '../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -16,8 +11,8 @@ import { useAccount } from '../../hooks/useAccount';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useSyncCounts } from '../../hooks/useSyncCounts';
-import { useSyncProblems } from '../../hooks/useSyncProblems';
+import { useSyncCounts } from '../../hooks/account/useSyncCounts';
+import { useSyncProblems } from '../../hooks/account/useSyncProblems';
 import { getSessionTitle } from '../../i18n/archeryLabels';
 
 export function SyncScreen(): ReactElement {

@@ -1,4 +1,4 @@
-import { Check, type LucideIcon } from 'lucide-react-native';
+import { Check, type LucideIcon } from '../../icons';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/AppText';

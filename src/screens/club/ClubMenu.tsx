@@ -7,7 +7,7 @@ import {
   Plus,
   Trash2,
   UserPlus,
-} from 'lucide-react-native';
+} from '../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '../../components/ActionMenu';

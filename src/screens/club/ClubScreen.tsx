@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Users } from 'lucide-react-native';
+import { Users } from '../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';

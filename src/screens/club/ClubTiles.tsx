@@ -7,7 +7,7 @@ import {
   Trophy,
   Users,
   Wallet,
-} from 'lucide-react-native';
+} from '../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +15,7 @@ import { ListRow } from '../../components/ListRow';
 import { isStaffRole, type Club } from '../../contract/clubs';
 import { useClubOverview } from '../../hooks/club/useClubOverview';
 import { useAmountFormat } from '../../hooks/club/useMoney';
-import { TrainTile as Tile } from '../train/TrainTile';
+import { Tile as Tile } from '../../components/Tile';
 
 export function ClubTiles({ club }: { club: Club }): ReactElement {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { SearchX, Users } from 'lucide-react-native';
+import { SearchX, Users } from '../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';

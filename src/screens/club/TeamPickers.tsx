@@ -1,4 +1,4 @@
-import { ListFilter } from 'lucide-react-native';
+import { ListFilter } from '../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';

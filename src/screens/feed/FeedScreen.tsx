@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Compass, Newspaper, Plus, UserPlus } from 'lucide-react-native';
+import { Compass, Newspaper, Plus, UserPlus } from '../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';

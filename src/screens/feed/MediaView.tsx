@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { ImageOff, Play } from 'lucide-react-native';
+import { ImageOff, Play } from '../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, Pressable, StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { Flag, Handshake, ImageOff, ShieldCheck } from 'lucide-react-native';
+import { Flag, Handshake, ImageOff, ShieldCheck } from '../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';

@@ -1,4 +1,4 @@
-import { Ban } from 'lucide-react-native';
+import { Ban } from '../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';

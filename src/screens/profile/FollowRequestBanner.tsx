@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { UserPlus } from 'lucide-react-native';
+import { UserPlus } from '../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Camera, Image, Trash2 } from 'lucide-react-native';
+import { Camera, Image, Trash2 } from '../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Ban, Compass, ScrollText, UserPlus } from 'lucide-react-native';
+import { Ban, Compass, ScrollText, UserPlus } from '../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';

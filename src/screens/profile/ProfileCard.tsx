@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { CirclePlay } from 'lucide-react-native';
+import { CirclePlay } from '../../icons';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { Newspaper } from 'lucide-react-native';
+import { Newspaper } from '../../icons';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Settings } from 'lucide-react-native';
+import { Settings } from '../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { BadgeCheck } from 'lucide-react-native';
+import { BadgeCheck } from '../../icons';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FREE_SESSIONS_PER_MONTH } from '../../archery/freeTier';
@@ -15,9 +15,9 @@ import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useUser } from '../../hooks/useAccount';
 import { useFormat } from '../../hooks/useFormat';
-import { useFreeSessionsLeft } from '../../hooks/useFreeSessionsLeft';
-import { useIsPro } from '../../hooks/useIsPro';
-import { usePaywall } from '../../hooks/usePaywall';
+import { useFreeSessionsLeft } from '../../hooks/pro/useFreeSessionsLeft';
+import { useIsPro } from '../../hooks/pro/useIsPro';
+import { usePaywall } from '../../hooks/pro/usePaywall';
 import { ProBenefits } from './ProBenefits';
 import { ProOffers } from './ProOffers';
 

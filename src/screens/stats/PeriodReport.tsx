@@ -1,4 +1,4 @@
-import { ChartLine } from 'lucide-react-native';
+import { ChartLine } from '../../icons';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sumBy } from '../../archery/arithmetic';

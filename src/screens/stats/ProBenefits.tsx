@@ -3,7 +3,7 @@ import {
   Crosshair,
   Infinity as InfinityIcon,
   MessageSquareText,
-} from 'lucide-react-native';
+} from '../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { LoadingState } from '../../components/EmptyState';
-import type { PaywallFlow } from '../../hooks/usePaywall';
+import type { PaywallFlow } from '../../hooks/pro/usePaywall';
 
 /** A button for each plan, or the reason that there is none. */
 export function ProOffers({

@@ -1,4 +1,4 @@
-import { ListOrdered } from 'lucide-react-native';
+import { ListOrdered } from '../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BOW_TYPES } from '../../archery/session';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { Award, Crown } from 'lucide-react-native';
+import { Award, Crown } from '../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FREE_SESSIONS_PER_MONTH } from '../../archery/freeTier';
 import { ListRow } from '../../components/ListRow';
 import { useUser } from '../../hooks/useAccount';
-import { useFreeSessionsLeft } from '../../hooks/useFreeSessionsLeft';
+import { useFreeSessionsLeft } from '../../hooks/pro/useFreeSessionsLeft';
 import { joinDetails } from '../../i18n/archeryLabels';
 
 export function ProRow(): ReactElement {

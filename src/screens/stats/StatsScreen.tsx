@@ -1,10 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  CalendarRange,
-  ListOrdered,
-  Share2,
-  Trophy,
-} from 'lucide-react-native';
+import { CalendarRange, ListOrdered, Share2, Trophy } from '../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';

@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { CloudCheck } from 'lucide-react-native';
+import { CloudCheck } from '../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,7 +12,10 @@ import { Columns } from '../../components/Row';
 import { ScoreSheet } from '../../components/scoring/ScoreSheet';
 import { Screen } from '../../components/Screen';
 import { Touchable } from '../../components/Touchable';
-import { useConflict, type SessionVersion } from '../../hooks/useConflict';
+import {
+  useConflict,
+  type SessionVersion,
+} from '../../hooks/train/useConflict';
 import { useFormat } from '../../hooks/useFormat';
 import { createThemedStyles, RADII } from '../../theme';
 

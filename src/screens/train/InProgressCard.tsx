@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
-import { useOpenSession } from '../../hooks/useOpenSession';
+import { useOpenSession } from '../../hooks/train/useOpenSession';
 import { getSessionTitle, joinDetails } from '../../i18n/archeryLabels';
 import { createThemedStyles } from '../../theme';
 import { SyncIndicator } from './SyncIndicator';

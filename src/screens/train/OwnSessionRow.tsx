@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { SessionSummary } from '../../archery/sessionSummary';
 import { PersonalBestIcon } from '../../components/PersonalBestIcon';
 import { SessionRow } from '../../components/scoring/SessionRow';
-import { useOpenSession } from '../../hooks/useOpenSession';
+import { useOpenSession } from '../../hooks/train/useOpenSession';
 import { joinDetails } from '../../i18n/archeryLabels';
 import { SyncIndicator } from './SyncIndicator';
 

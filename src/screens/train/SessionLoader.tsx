@@ -1,4 +1,4 @@
-import { SearchX } from 'lucide-react-native';
+import { SearchX } from '../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Session } from '../../archery/session';

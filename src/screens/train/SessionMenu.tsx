@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { Printer, Share2, Trash2 } from 'lucide-react-native';
+import { Printer, Share2, Trash2 } from '../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Session } from '../../archery/session';
 import { ActionMenu } from '../../components/ActionMenu';
 import { IconButton } from '../../components/IconButton';
-import { useDeleteSession } from '../../hooks/useDeleteSession';
+import { useDeleteSession } from '../../hooks/train/useDeleteSession';
 import { getSessionTitle } from '../../i18n/archeryLabels';
 
 /** The header actions of a finished session. */

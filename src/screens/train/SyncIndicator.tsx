@@ -1,4 +1,4 @@
-import { CloudAlert, CloudUpload } from 'lucide-react-native';
+import { CloudAlert, CloudUpload } from '../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { Plus, Tally5, Timer } from 'lucide-react-native';
+import { Plus, Tally5, Timer } from '../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FREE_SESSIONS_PER_MONTH } from '../../archery/freeTier';
-import { useTodayArrowCount } from '../../hooks/useCounter';
-import { useFreeSessionsLeft } from '../../hooks/useFreeSessionsLeft';
-import { useShootSec } from '../../hooks/useTimer';
-import { TrainTile } from './TrainTile';
+import { useTodayArrowCount } from '../../hooks/train/useCounter';
+import { useFreeSessionsLeft } from '../../hooks/pro/useFreeSessionsLeft';
+import { useShootSec } from '../../hooks/train/useTimer';
+import { Tile } from '../../components/Tile';
 
 export function TrainTiles(): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function TrainTiles(): ReactElement {
   const sessionsLeft = useFreeSessionsLeft();
   return (
     <View style={styles.tiles}>
-      <TrainTile
+      <Tile
         icon={Plus}
         title={t('train.newSession')}
         subtitle={
@@ -30,13 +30,13 @@ export function TrainTiles(): ReactElement {
         }
         onPress={() => navigation.navigate('NewSession')}
       />
-      <TrainTile
+      <Tile
         icon={Timer}
         title={t('train.timer')}
         subtitle={t('timer.seconds', { value: shootSec })}
         onPress={() => navigation.navigate('Timer')}
       />
-      <TrainTile
+      <Tile
         icon={Tally5}
         title={t('train.counter')}
         subtitle={t('counter.todayShort', { total: todayArrowCount })}

@@ -5,7 +5,7 @@ import { Screen } from '../../../components/Screen';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { useAccount } from '../../../hooks/useAccount';
 import { useFormat } from '../../../hooks/useFormat';
-import { useSaveTrainingData } from '../../../hooks/useSaveTrainingData';
+import { useSaveTrainingData } from '../../../hooks/transfer/useSaveTrainingData';
 import { createRestoreTarget } from '../../../stores/trainingData';
 import { planRestore } from '../../../transfer/backup/planRestore';
 import type { BackupFile } from '../../../transfer/backup/readBackup';

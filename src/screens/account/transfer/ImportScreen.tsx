@@ -1,11 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { ArchiveRestore, FileInput, FileX } from 'lucide-react-native';
+import { ArchiveRestore, FileInput, FileX } from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
-import { useImportFile } from '../../../hooks/useImportFile';
+import { useImportFile } from '../../../hooks/transfer/useImportFile';
 import { BackupPreview } from './BackupPreview';
 import { ProgressCard } from './ProgressCard';
 import { ScoreFilePreview } from './ScoreFilePreview';

@@ -8,7 +8,7 @@ import { FormNumberField } from '../../../components/FormFields';
 import { Columns } from '../../../components/Row';
 import { RoundField } from '../../../components/scoring/RoundField';
 import { Screen } from '../../../components/Screen';
-import { usePaperScore } from '../../../hooks/usePaperScore';
+import { usePaperScore } from '../../../hooks/transfer/usePaperScore';
 
 const COUNT_FIELDS = [
   { name: 'hitCount', labelKey: 'archery.hits' },

@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { Printer } from 'lucide-react-native';
+import { Printer } from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Session } from '../../../archery/session';
@@ -7,7 +7,7 @@ import { Button } from '../../../components/Button';
 import { Columns } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { TextField } from '../../../components/TextField';
-import { useScoreSheet } from '../../../hooks/useScoreSheet';
+import { useScoreSheet } from '../../../hooks/transfer/useScoreSheet';
 import { getSessionTitle } from '../../../i18n/archeryLabels';
 import { SessionLoader } from '../../train/SessionLoader';
 import { PagePreview } from './PagePreview';

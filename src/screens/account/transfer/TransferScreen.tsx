@@ -5,14 +5,14 @@ import {
   FileInput,
   FileSpreadsheet,
   PencilLine,
-} from 'lucide-react-native';
+} from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { SectionTitle } from '../../../components/SectionTitle';
-import { useExport } from '../../../hooks/useExport';
+import { useExport } from '../../../hooks/transfer/useExport';
 import { ProgressCard } from './ProgressCard';
 
 function ExportActions(): ReactElement {

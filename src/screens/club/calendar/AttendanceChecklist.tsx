@@ -1,4 +1,4 @@
-import { CloudUpload, X } from 'lucide-react-native';
+import { CloudUpload, X } from '../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { CalendarDays } from 'lucide-react-native';
+import { CalendarDays } from '../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {

@@ -4,7 +4,7 @@ import {
   MapPin,
   Repeat,
   Shield,
-} from 'lucide-react-native';
+} from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getMonth, listOccurrences } from '../../../archery/club/calendar';

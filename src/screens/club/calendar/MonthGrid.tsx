@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { parseISO } from 'date-fns/parseISO';
-import { ChevronLeft, ChevronRight } from 'lucide-react-native';
+import { ChevronLeft, ChevronRight } from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

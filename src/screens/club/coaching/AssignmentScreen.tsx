@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Trash2, Users } from 'lucide-react-native';
+import { Trash2, Users } from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

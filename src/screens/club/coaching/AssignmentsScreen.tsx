@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { ClipboardCheck } from 'lucide-react-native';
+import { ClipboardCheck } from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';

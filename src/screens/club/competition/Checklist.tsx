@@ -1,4 +1,4 @@
-import { SearchX } from 'lucide-react-native';
+import { SearchX } from '../../../icons';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { UserPlus, Users } from 'lucide-react-native';
+import { UserPlus, Users } from '../../../icons';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatSlot } from '../../../archery/competition/draw';

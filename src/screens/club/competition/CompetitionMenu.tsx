@@ -7,7 +7,7 @@ import {
   ShieldCheck,
   Shuffle,
   Trash2,
-} from 'lucide-react-native';
+} from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '../../../components/ActionMenu';

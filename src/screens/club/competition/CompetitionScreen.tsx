@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Flag, WifiOff } from 'lucide-react-native';
+import { Flag, WifiOff } from '../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countDisputes } from '../../../archery/competition/entry';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Trophy } from 'lucide-react-native';
+import { Trophy } from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { roundByCode } from '../../../archery/rounds';

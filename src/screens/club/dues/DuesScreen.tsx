@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FileDown, History, Undo2, Wallet } from 'lucide-react-native';
+import { FileDown, History, Undo2, Wallet } from '../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '../../../components/ActionMenu';

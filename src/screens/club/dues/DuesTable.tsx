@@ -3,7 +3,7 @@ import {
   ChevronRight,
   CircleCheck,
   CloudUpload,
-} from 'lucide-react-native';
+} from '../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';

@@ -6,7 +6,7 @@ import {
   Pencil,
   Undo2,
   Wallet,
-} from 'lucide-react-native';
+} from '../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {

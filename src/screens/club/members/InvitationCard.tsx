@@ -1,4 +1,4 @@
-import { Share2 } from 'lucide-react-native';
+import { Share2 } from '../../../icons';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

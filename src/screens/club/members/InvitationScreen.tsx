@@ -1,4 +1,4 @@
-import { Check, Inbox, X } from 'lucide-react-native';
+import { Check, Inbox, X } from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/Avatar';

@@ -5,7 +5,7 @@ import {
   Merge,
   Send,
   UserMinus,
-} from 'lucide-react-native';
+} from '../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';

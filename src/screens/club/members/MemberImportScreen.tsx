@@ -1,4 +1,4 @@
-import { FileSpreadsheet } from 'lucide-react-native';
+import { FileSpreadsheet } from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';

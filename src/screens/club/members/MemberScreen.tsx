@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pencil, User, Wallet } from 'lucide-react-native';
+import { Pencil, User, Wallet } from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pencil, Trash2 } from 'lucide-react-native';
+import { Pencil, Trash2 } from '../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '../../../components/ActionMenu';

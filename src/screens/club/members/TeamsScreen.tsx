@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Shield } from 'lucide-react-native';
+import { Shield } from '../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';

@@ -1,4 +1,4 @@
-import { Trophy } from 'lucide-react-native';
+import { Trophy } from '../../../icons';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Polygon } from 'react-native-svg';

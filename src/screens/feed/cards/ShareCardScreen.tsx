@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { ImageMinus, ImagePlus, Share2 } from 'lucide-react-native';
+import { ImageMinus, ImagePlus, Share2 } from '../../../icons';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

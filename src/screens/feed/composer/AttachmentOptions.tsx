@@ -1,4 +1,4 @@
-import { Camera, Film, Image, Target, Video } from 'lucide-react-native';
+import { Camera, Film, Image, Target, Video } from '../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, LoadingState } from '../../../components/EmptyState';
@@ -7,7 +7,7 @@ import { ListRow } from '../../../components/ListRow';
 import { SessionRow } from '../../../components/scoring/SessionRow';
 import { Sheet } from '../../../components/Sheet';
 import { MEDIA_LIMITS, type MediaKind } from '../../../contract/media';
-import { useSessionList } from '../../../hooks/useSessionList';
+import { useSessionList } from '../../../hooks/train/useSessionList';
 import type { MediaSource } from '../../../services/mediaPicker';
 
 interface SessionSheetProps {

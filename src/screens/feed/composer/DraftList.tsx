@@ -1,4 +1,4 @@
-import { Image, Target, Trash2, Video } from 'lucide-react-native';
+import { Image, Target, Trash2, Video } from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { Eye, Lock, LocateOff, MapPinned } from 'lucide-react-native';
+import { Eye, Lock, LocateOff, MapPinned } from '../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';

@@ -1,4 +1,4 @@
-import { LocateFixed, MapPinOff, ShieldCheck } from 'lucide-react-native';
+import { LocateFixed, MapPinOff, ShieldCheck } from '../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '../../../components/ActionMenu';

@@ -1,4 +1,4 @@
-import { MapPinOff } from 'lucide-react-native';
+import { MapPinOff } from '../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Search } from 'lucide-react-native';
+import { Search } from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';

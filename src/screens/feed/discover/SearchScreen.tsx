@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { SearchX, UserSearch } from 'lucide-react-native';
+import { SearchX, UserSearch } from '../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';

@@ -1,4 +1,4 @@
-import { SendHorizontal } from 'lucide-react-native';
+import { SendHorizontal } from '../../../icons';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

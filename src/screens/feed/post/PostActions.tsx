@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { MessageCircle, SmilePlus } from 'lucide-react-native';
+import { MessageCircle, SmilePlus } from '../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

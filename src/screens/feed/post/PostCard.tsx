@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Trash2 } from 'lucide-react-native';
+import { Trash2 } from '../../../icons';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

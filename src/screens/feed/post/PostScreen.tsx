@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { MessageCircle } from 'lucide-react-native';
+import { MessageCircle } from '../../../icons';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';

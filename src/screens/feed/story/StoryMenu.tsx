@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Ellipsis, Trash2 } from 'lucide-react-native';
+import { Ellipsis, Trash2 } from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '../../../components/ActionMenu';

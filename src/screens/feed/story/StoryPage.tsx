@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { ImageOff, Pause, Play, X } from 'lucide-react-native';
+import { ImageOff, Pause, Play, X } from '../../../icons';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, Pressable, StyleSheet, View } from 'react-native';

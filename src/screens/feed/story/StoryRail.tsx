@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Plus } from 'lucide-react-native';
+import { Plus } from '../../../icons';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';

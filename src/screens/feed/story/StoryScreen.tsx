@@ -4,7 +4,7 @@ import {
   type StaticScreenProps,
 } from '@react-navigation/native';
 import { isPast } from 'date-fns/isPast';
-import { Hourglass, X } from 'lucide-react-native';
+import { Hourglass, X } from '../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';

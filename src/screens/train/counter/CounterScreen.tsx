@@ -1,4 +1,4 @@
-import { Undo2 } from 'lucide-react-native';
+import { Undo2 } from '../../../icons';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,7 +8,7 @@ import { Card } from '../../../components/Card';
 import { Columns } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Touchable } from '../../../components/Touchable';
-import { useCounter } from '../../../hooks/useCounter';
+import { useCounter } from '../../../hooks/train/useCounter';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { createThemedStyles, RADII } from '../../../theme';
 import { LockScreenOption } from './LockScreenOption';

@@ -1,4 +1,4 @@
-import { Camera, Images, ScanSearch } from 'lucide-react-native';
+import { Camera, Images, ScanSearch } from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Face } from '../../../archery/face';
@@ -7,7 +7,7 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { PermissionBanner } from '../../../components/PermissionBanner';
 import { Screen } from '../../../components/Screen';
-import type { ScanFailure } from '../../../hooks/usePhotoScan';
+import type { ScanFailure } from '../../../hooks/scan/usePhotoScan';
 import { getFaceName } from '../../../i18n/archeryLabels';
 import type { MediaSource } from '../../../services/mediaPicker';
 import type { PermissionName } from '../../../services/permissions';

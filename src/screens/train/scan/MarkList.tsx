@@ -1,10 +1,10 @@
-import { TriangleAlert } from 'lucide-react-native';
+import { TriangleAlert } from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ScoreDisc } from '../../../components/scoring/ScoreDisc';
 import { Touchable } from '../../../components/Touchable';
-import type { ScanMarks } from '../../../hooks/useScanMarks';
+import type { ScanMarks } from '../../../hooks/scan/useScanMarks';
 import { joinDetails, translateLabel } from '../../../i18n/archeryLabels';
 import { createThemedStyles, useTheme } from '../../../theme';
 

@@ -8,7 +8,7 @@ import { Button } from '../../../components/Button';
 import { Columns } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
-import type { Photo } from '../../../hooks/usePhotoScan';
+import type { Photo } from '../../../hooks/scan/usePhotoScan';
 import { getFaceName } from '../../../i18n/archeryLabels';
 import { getFacePattern } from '../../../scan/facePattern';
 import {

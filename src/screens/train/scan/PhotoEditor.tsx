@@ -9,11 +9,11 @@ import {
   LENS_DIAMETER,
   LENS_ZOOM,
 } from '../../../components/scoring/Lens';
-import type { Photo } from '../../../hooks/usePhotoScan';
+import type { Photo } from '../../../hooks/scan/usePhotoScan';
 import {
   usePointGestures,
   type PointHandlers,
-} from '../../../hooks/usePointGestures';
+} from '../../../hooks/scan/usePointGestures';
 import { convertToViewPoint, type Viewport } from '../../../scan/viewport';
 import { MarkRing } from './MarkOverlay';
 import { PhotoView } from './PhotoView';

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { ORIGIN } from '../../../archery/geometry';
-import type { Photo } from '../../../hooks/usePhotoScan';
+import type { Photo } from '../../../hooks/scan/usePhotoScan';
 import { convertToViewPoint, type Viewport } from '../../../scan/viewport';
 import { createThemedStyles, MARK_COLORS, RADII } from '../../../theme';
 

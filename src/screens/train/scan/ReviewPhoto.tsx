@@ -7,8 +7,8 @@ import type { Point } from '../../../archery/session';
 import { Chip } from '../../../components/Chip';
 import { Columns } from '../../../components/Row';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
-import type { Photo } from '../../../hooks/usePhotoScan';
-import type { ScanMarks } from '../../../hooks/useScanMarks';
+import type { Photo } from '../../../hooks/scan/usePhotoScan';
+import type { ScanMarks } from '../../../hooks/scan/useScanMarks';
 import { createRingPath, listRingOutlines } from '../../../scan/ringPath';
 import type { SpotFit } from '../../../scan/spotFit';
 import {

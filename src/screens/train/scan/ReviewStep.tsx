@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import { Camera, Crop, Trash2 } from 'lucide-react-native';
+import { Camera, Crop, Trash2 } from '../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,8 +13,8 @@ import { Screen } from '../../../components/Screen';
 import { useAccount } from '../../../hooks/useAccount';
 import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import type { Photo } from '../../../hooks/usePhotoScan';
-import { useScanMarks, type ScanMarks } from '../../../hooks/useScanMarks';
+import type { Photo } from '../../../hooks/scan/usePhotoScan';
+import { useScanMarks, type ScanMarks } from '../../../hooks/scan/useScanMarks';
 import { getFaceName } from '../../../i18n/archeryLabels';
 import type { ScanResult } from '../../../scan/scanPhoto';
 import type { SpotFit } from '../../../scan/spotFit';

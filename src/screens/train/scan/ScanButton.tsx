@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Camera } from 'lucide-react-native';
+import { Camera } from '../../../icons';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Session } from '../../../archery/session';
 import type { OpenEnd } from '../../../archery/sessionProgress';
-import { usePhotoScan } from '../../../hooks/usePhotoScan';
+import { usePhotoScan } from '../../../hooks/scan/usePhotoScan';
 import { DEFAULT_SHAFT_MM } from '../../../scan/marks';
 import { CaptureStep } from './CaptureStep';
 import { OutlineStep } from './OutlineStep';

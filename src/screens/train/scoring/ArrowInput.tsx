@@ -10,7 +10,7 @@ import { Keypad } from '../../../components/scoring/Keypad';
 import { OpenEndRow } from '../../../components/scoring/OpenEndRow';
 import { TargetInput } from '../../../components/scoring/TargetInput';
 import { usePreference } from '../../../hooks/useAppStores';
-import type { ArrowEntry } from '../../../hooks/useArrowEntry';
+import type { ArrowEntry } from '../../../hooks/train/useArrowEntry';
 import { INPUT_MODES } from '../../../stores/preferencesStore';
 import { ConfirmedEnds } from './ConfirmedEnds';
 import { CourseTargetField } from './CourseTargetField';

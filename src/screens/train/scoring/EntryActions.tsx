@@ -1,4 +1,4 @@
-import { Undo2 } from 'lucide-react-native';
+import { Undo2 } from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { PermissionBanner } from '../../../components/PermissionBanner';
 import { Row } from '../../../components/Row';
-import { useVoiceEntry } from '../../../hooks/useVoiceEntry';
+import { useVoiceEntry } from '../../../hooks/train/useVoiceEntry';
 import { ScanButton } from '../scan/ScanButton';
 import { VoiceButton } from '../voice/VoiceButton';
 import type { EntryProps } from './ArrowInput';

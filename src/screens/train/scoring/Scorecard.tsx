@@ -14,9 +14,9 @@ import { PickerSheet } from '../../../components/PickerSheet';
 import { Columns } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { useStageSightMark } from '../../../hooks/analysis/useStageSightMark';
-import { useArrowEntry } from '../../../hooks/useArrowEntry';
-import { useFinishSession } from '../../../hooks/useFinishSession';
-import type { ScoringGroup } from '../../../hooks/useScoringGroup';
+import { useArrowEntry } from '../../../hooks/train/useArrowEntry';
+import { useFinishSession } from '../../../hooks/train/useFinishSession';
+import type { ScoringGroup } from '../../../hooks/train/useScoringGroup';
 import {
   getDistanceLabel,
   getSessionTitle,

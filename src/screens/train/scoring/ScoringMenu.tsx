@@ -1,4 +1,4 @@
-import { Crosshair, Flag, Move, Trash2 } from 'lucide-react-native';
+import { Crosshair, Flag, Move, Trash2 } from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Session } from '../../../archery/session';
@@ -7,7 +7,7 @@ import type { OpenEnd } from '../../../archery/sessionProgress';
 import { ActionMenu } from '../../../components/ActionMenu';
 import { useSightAdviceSheet } from '../../../hooks/analysis/useSightAdviceSheet';
 import { useAccount } from '../../../hooks/useAccount';
-import { useDeleteSession } from '../../../hooks/useDeleteSession';
+import { useDeleteSession } from '../../../hooks/train/useDeleteSession';
 import { getSessionTitle } from '../../../i18n/archeryLabels';
 import { SightAdviceSheet } from '../analysis/advice/SightAdviceSheet';
 

@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useAccount } from '../../../hooks/useAccount';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
-import { useScoringGroup } from '../../../hooks/useScoringGroup';
+import { useScoringGroup } from '../../../hooks/train/useScoringGroup';
 import { markSessionActive } from '../../../stores/activeSession';
 import { SessionLoader } from '../SessionLoader';
 import { Scorecard } from './Scorecard';

@@ -1,4 +1,4 @@
-import { Plus, Trash2 } from 'lucide-react-native';
+import { Plus, Trash2 } from '../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { ChipGroup } from '../../../components/ChipGroup';
 import { FormNumberField } from '../../../components/FormFields';
 import { Columns } from '../../../components/Row';
 import { FaceField } from '../../../components/scoring/FaceField';
-import type { NewSessionForm } from '../../../hooks/useNewSession';
+import type { NewSessionForm } from '../../../hooks/train/useNewSession';
 
 const COMMON_END_LENGTHS = [3, 6];
 const MAX_PRACTICE_STAGES = 10;

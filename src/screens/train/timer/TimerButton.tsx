@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { Timer } from 'lucide-react-native';
+import { Timer } from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
-import { useTimerReading } from '../../../hooks/useTimerReading';
+import { useTimerReading } from '../../../hooks/train/useTimerReading';
 import { MIN_TOUCH_SIZE, RADII } from '../../../theme';
 import { getTimerAppearance } from './timerAppearance';
 

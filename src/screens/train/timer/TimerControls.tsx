@@ -12,7 +12,7 @@ import { PRESET_SHOOT_SECS } from '../../../archery/timerPlan';
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { Columns } from '../../../components/Row';
-import type { TimerFlow } from '../../../hooks/useTimer';
+import type { TimerFlow } from '../../../hooks/train/useTimer';
 
 interface Props {
   flow: TimerFlow;

@@ -1,4 +1,4 @@
-import { Vibrate, Volume2 } from 'lucide-react-native';
+import { Vibrate, Volume2 } from '../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -8,8 +8,8 @@ import { PermissionBanner } from '../../../components/PermissionBanner';
 import { Screen } from '../../../components/Screen';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
-import { useTimer } from '../../../hooks/useTimer';
-import { useTimerReading } from '../../../hooks/useTimerReading';
+import { useTimer } from '../../../hooks/train/useTimer';
+import { useTimerReading } from '../../../hooks/train/useTimerReading';
 import { joinDetails } from '../../../i18n/archeryLabels';
 import { getTimerTitle } from '../../../i18n/timerLabels';
 import { RunControls, SetupControls } from './TimerControls';

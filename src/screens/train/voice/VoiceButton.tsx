@@ -1,10 +1,10 @@
-import { AudioLines, Mic } from 'lucide-react-native';
+import { AudioLines, Mic } from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
-import type { VoiceEntry } from '../../../hooks/useVoiceEntry';
+import type { VoiceEntry } from '../../../hooks/train/useVoiceEntry';
 import { PAINTS, RADII } from '../../../theme';
 
 export function VoiceButton({ voice }: { voice: VoiceEntry }): ReactElement {

@@ -3,7 +3,7 @@ import {
   type StaticScreenProps,
 } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import { Flag } from 'lucide-react-native';
+import { Flag } from '../../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';

@@ -1,4 +1,4 @@
-import { Users } from 'lucide-react-native';
+import { Users } from '../../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/Button';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { SearchX, ShieldCheck, Users } from 'lucide-react-native';
+import { SearchX, ShieldCheck, Users } from '../../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sortBySlot } from '../../../../archery/competition/draw';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Plus, Swords } from 'lucide-react-native';
+import { Plus, Swords } from '../../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {

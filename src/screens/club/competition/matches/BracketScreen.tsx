@@ -2,7 +2,7 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { Trash2 } from 'lucide-react-native';
+import { Trash2 } from '../../../../icons';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { resolveBracket } from '../../../../archery/competition/bracket';

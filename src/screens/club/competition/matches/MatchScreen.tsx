@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { Keyboard, KeyboardOff, Ruler } from 'lucide-react-native';
+import { Keyboard, KeyboardOff, Ruler } from '../../../../icons';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { Flag } from 'lucide-react-native';
+import { Flag } from '../../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { faceByCode } from '../../../../archery/faces';

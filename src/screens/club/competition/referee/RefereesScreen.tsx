@@ -1,4 +1,4 @@
-import { ShieldCheck } from 'lucide-react-native';
+import { ShieldCheck } from '../../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../../components/Banner';

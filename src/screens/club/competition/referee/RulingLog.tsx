@@ -1,4 +1,4 @@
-import { ArrowRight, ScrollText } from 'lucide-react-native';
+import { ArrowRight, ScrollText } from '../../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Lock } from 'lucide-react-native';
+import { Lock } from '../../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Session } from '../../../../archery/session';
@@ -7,7 +7,7 @@ import { Button } from '../../../../components/Button';
 import { Columns } from '../../../../components/Row';
 import { useCanOpenCoach } from '../../../../hooks/analysis/useCoachReplies';
 import { useSightAdviceSheet } from '../../../../hooks/analysis/useSightAdviceSheet';
-import { useIsPro } from '../../../../hooks/useIsPro';
+import { useIsPro } from '../../../../hooks/pro/useIsPro';
 import { SightAdviceSheet } from './SightAdviceSheet';
 
 export function AdviceActions({ session }: { session: Session }): ReactElement {

@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { CircleCheck, SearchX } from 'lucide-react-native';
+import { CircleCheck, SearchX } from '../../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Finding } from '../../../../archery/coach/finding';

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { ArrowDown, ArrowLeft, ArrowRight, ArrowUp } from 'lucide-react-native';
+import { ArrowDown, ArrowLeft, ArrowRight, ArrowUp } from '../../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -11,7 +11,7 @@ import {
   TrendingDown,
   TrendingUp,
   type LucideIcon,
-} from 'lucide-react-native';
+} from '../../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { CircleCheck } from 'lucide-react-native';
+import { CircleCheck } from '../../../../icons';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -2,7 +2,7 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { Pencil, Plus, SearchX, Trash2 } from 'lucide-react-native';
+import { Pencil, Plus, SearchX, Trash2 } from '../../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BowSetup } from '../../../../archery/equipment';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { BowArrow, Plus } from 'lucide-react-native';
+import { BowArrow, Plus } from '../../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../../components/Banner';

@@ -1,4 +1,4 @@
-import { Ruler } from 'lucide-react-native';
+import { Ruler } from '../../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
