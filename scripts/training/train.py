@@ -9,7 +9,7 @@ import cv2
 import numpy as np
 import torch
 from torch import Tensor
-from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
+from torch.optim.swa_utils import AveragedModel
 
 from optimizer import KernelOptimizer
 from renderer.sampling import Sampler
@@ -19,6 +19,8 @@ from tasks import TASKS, Task
 BATCH_SIZE = 16
 CHECKPOINT_INTERVAL = 500
 WARMUP_STEPS = 100
+AVERAGING_INTERVAL = 10
+AVERAGING_RATE = 0.02
 KERNEL_LEARNING_RATE = 0.012
 OTHER_LEARNING_RATE = 0.004
 
@@ -61,7 +63,11 @@ def main() -> None:
     for parameter in network.parameters():
         if parameter.ndim == 4:
             parameter.data = parameter.data.contiguous(memory_format=torch.channels_last)
-    average = AveragedModel(network, multi_avg_fn=get_ema_multi_avg_fn(0.98), use_buffers=True)
+    average = AveragedModel(
+        network,
+        avg_fn=lambda mean, value, _: mean + AVERAGING_RATE * (value - mean),
+        use_buffers=True,
+    )
     parameters = list(network.parameters())
     kernel_optimizer = KernelOptimizer([item for item in parameters if item.shape[2:] == (3, 3)])
     optimizer = torch.optim.Adam(
@@ -90,7 +96,7 @@ def main() -> None:
             kernel_optimizer.apply_gradients(KERNEL_LEARNING_RATE * factor)
             optimizer.param_groups[0]["lr"] = OTHER_LEARNING_RATE * factor
             optimizer.step()
-            if step % 10 == 0:
+            if step % AVERAGING_INTERVAL == 0:
                 average.update_parameters(network)
             for name, loss in losses.items():
                 mean_losses[name] += loss.item() / len(steps)

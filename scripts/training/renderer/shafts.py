@@ -3,6 +3,7 @@
 import cv2
 import numpy as np
 from cv2.typing import MatLike
+from numpy.typing import NDArray
 
 from .arrows import NOCK_LENGTH, Arrow, Viewpoint
 from .canvas import Canvas
@@ -12,7 +13,7 @@ NOCK_DISK_COUNT = 10
 
 
 def sample_reflection(
-    surroundings: Canvas, tip: complex, offsets: MatLike, across: MatLike
+    surroundings: Canvas, tip: complex, offsets: NDArray[np.complex64], across: MatLike
 ) -> MatLike:
     """Return the colors that a mirror cylinder at tip shows at the given offsets from it.
 
