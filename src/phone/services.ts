@@ -1,4 +1,3 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { settings } from '../../app.json';
 import type { Services } from '../services/services';
 import { AreaMap } from './AreaMap';
@@ -17,13 +16,14 @@ import { scanRuntime } from './scan';
 import { printer } from './printer';
 import { signIn } from './signIn';
 import { speech } from './speech';
+import { openStorage } from './storage';
 import { tokenStore } from './tokenStore';
 import { VideoPlayer } from './VideoPlayer';
 import { viewCapture } from './viewCapture';
 
 export const phoneServices: Services = {
   apiUrl: settings.apiUrl,
-  openStorage: createAsyncStorage,
+  openStorage,
   tokenStore,
   signIn,
   device,
