@@ -1,6 +1,6 @@
 import { useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Video, { ViewType, type VideoRef } from 'react-native-video';
+import Video, { type VideoRef } from 'react-native-video';
 import type { VideoPlayerProps } from '../services/videoPlayer';
 
 export function VideoPlayer({
@@ -24,10 +24,9 @@ export function VideoPlayer({
       source={source}
       paused={!isPlaying}
       resizeMode="contain"
-      // Android's default SurfaceView is not clipped by rounded or scrolling parents.
-      viewType={ViewType.TEXTURE}
-      // A paused player in the feed must not interrupt other apps' audio.
-      mixWithOthers="mix"
+      // Otherwise even a paused player reverts every change of the iOS audio category to playback,
+      // which disables the microphone and makes the whistle ignore the mute switch.
+      disableAudioSessionManagement
       onProgress={({ currentTime }) => onProgress(currentTime)}
       onEnd={handleEnd}
       onError={onError}
