@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Confirmation } from '../services/dialogs';
 import { useServices } from '../services/services';
 
-type ConfirmationOptions = Pick<
+export type ConfirmationOptions = Pick<
   Confirmation,
   'title' | 'message' | 'confirmLabel'
 > &

@@ -10,7 +10,7 @@ import type { PublicClub } from '../../contract/clubs';
 import { useAccount } from '../useAccount';
 import { useErrorText } from '../useErrorText';
 import { useSchemaForm } from '../useSchemaForm';
-import { useConfirmedMutation } from './useConfirmedMutation';
+import { useConfirmedMutation } from '../useConfirmedMutation';
 import { useOpenClub } from './useOpenClub';
 
 interface JoinFlow {

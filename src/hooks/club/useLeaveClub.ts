@@ -3,7 +3,7 @@ import { leaveClub } from '../../contract/clubJoining';
 import { deleteClub, type Club } from '../../contract/clubs';
 import { useUser } from '../useAccount';
 import { useToast } from '../useToast';
-import { useConfirmedMutation } from './useConfirmedMutation';
+import { useConfirmedMutation } from '../useConfirmedMutation';
 
 export function useLeaveClub(club: Club): {
   confirmLeaving(): void;

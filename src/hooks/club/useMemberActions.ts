@@ -8,7 +8,7 @@ import {
 } from '../../contract/clubMembers';
 import { transferClub, type Club } from '../../contract/clubs';
 import { useApiMutation } from '../useApiMutation';
-import { useConfirmedMutation } from './useConfirmedMutation';
+import { useConfirmedMutation } from '../useConfirmedMutation';
 
 interface MemberActions {
   setVerification(isVerified: boolean): void;
