@@ -11,8 +11,8 @@ interface Props<Value> {
   value: Value | undefined;
   getOptionLabel(option: Value): string;
   onChange(value: Value): void;
-  /** `equal`: one row of equal widths. `grid`: two columns. `scroll`: one scrolling row. */
-  layout?: 'wrap' | 'equal' | 'grid' | 'scroll';
+  /** `equal`: one full-width row. `grid`: two columns. `scroll`: one scrolling row. */
+  layout?: 'wrap' | 'equal' | 'grid' | 'column' | 'scroll';
   disabled?: boolean;
 }
 
@@ -27,6 +27,8 @@ export function ChipGroup<Value extends string | number | boolean | null>({
   layout = 'wrap',
   disabled,
 }: Props<Value>): ReactElement {
+  const hasTwoColumns =
+    layout === 'grid' || (layout === 'equal' && options.length === 2);
   const chips = (
     <View
       role="radiogroup"
@@ -34,6 +36,7 @@ export function ChipGroup<Value extends string | number | boolean | null>({
       style={[
         styles.row,
         (layout === 'wrap' || layout === 'grid') && styles.wrapping,
+        layout === 'column' && styles.column,
       ]}
     >
       {options.map(option => (
@@ -46,7 +49,7 @@ export function ChipGroup<Value extends string | number | boolean | null>({
           disabled={disabled}
           style={[
             layout === 'equal' && styles.equalChip,
-            layout === 'grid' && styles.gridChip,
+            hasTwoColumns && styles.gridChip,
           ]}
         />
       ))}
@@ -71,7 +74,9 @@ export function ChipGroup<Value extends string | number | boolean | null>({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
   wrapping: { flexWrap: 'wrap' },
-  equalChip: { flex: 1, paddingHorizontal: 4 },
+  column: { flexDirection: 'column' },
+  // Sharing only the spare width leaves a long word room beside short ones.
+  equalChip: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4 },
   gridChip: { flexGrow: 1, flexBasis: '40%' },
   scroller: { flexGrow: 0, flexShrink: 0 },
 });

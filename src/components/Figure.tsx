@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import { View, type FlexAlignType } from 'react-native';
 import { AppText, type TextTone } from './AppText';
 
+/** Shown in place of a figure that cannot be computed. */
+export const UNKNOWN_VALUE = '–';
+
 export interface FigureProps {
   label: string;
   value: string;

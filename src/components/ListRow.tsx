@@ -2,7 +2,7 @@ import { ChevronRight, type LucideIcon } from '../icons';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createThemedStyles, RADII, useTheme } from '../theme';
-import { AppText } from './AppText';
+import { TitleBlock } from './TitleBlock';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -34,20 +34,11 @@ export function ListRow({
       ) : (
         leading
       )}
-      <View style={styles.text}>
-        <AppText
-          variant="label"
-          tone={isDestructive ? 'error' : 'text'}
-          numberOfLines={2}
-        >
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="caption" tone="muted">
-            {subtitle}
-          </AppText>
-        )}
-      </View>
+      <TitleBlock
+        title={title}
+        subtitle={subtitle}
+        tone={isDestructive ? 'error' : 'text'}
+      />
       {trailing === undefined && onPress ? (
         <ChevronRight size={20} color={colors.muted} />
       ) : (
@@ -80,7 +71,6 @@ const useStyles = createThemedStyles(colors =>
       borderRadius: RADII.control,
       backgroundColor: colors.surface,
     },
-    text: { flex: 1, gap: 1 },
     separator: { height: 8 },
   }),
 );

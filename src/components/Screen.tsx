@@ -66,7 +66,7 @@ export function Screen({
             <AppText
               role="heading"
               variant={hasBackButton ? 'heading' : 'title'}
-              numberOfLines={1}
+              numberOfLines={subtitle === undefined ? 2 : 1}
             >
               {title}
             </AppText>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 import { useTheme } from '../theme';
-import { ListRow } from './ListRow';
+import { Card } from './Card';
+import { TitleBlock } from './TitleBlock';
 
 interface Props {
   title: string;
@@ -11,6 +12,7 @@ interface Props {
   disabled?: boolean;
 }
 
+/** The system's switch is smaller than a thumb, so its label toggles it too. */
 export function SwitchRow({
   title,
   subtitle,
@@ -20,20 +22,38 @@ export function SwitchRow({
 }: Props): ReactElement {
   const { colors } = useTheme();
   return (
-    <ListRow
-      title={title}
-      subtitle={subtitle}
-      trailing={
-        <Switch
-          aria-label={title}
-          value={value}
-          onValueChange={onChange}
-          disabled={disabled}
-          hitSlop={12}
-          trackColor={{ false: colors.border, true: colors.action }}
-          thumbColor={colors.onAction}
-        />
-      }
-    />
+    <Card style={styles.row}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.label}
+      >
+        <TitleBlock title={title} subtitle={subtitle} />
+      </Pressable>
+      <Switch
+        aria-label={title}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+        trackColor={{ false: colors.border, true: colors.action }}
+        thumbColor={colors.onAction}
+        style={styles.control}
+      />
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 0, paddingVertical: 0, paddingLeft: 0 },
+  label: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+  },
+  control: { alignSelf: 'center' },
+});

@@ -8,6 +8,7 @@ import { createThemedStyles, RADII, useTheme } from '../theme';
 interface Props {
   icon: LucideIcon;
   title: string;
+  /** An empty string reserves the line while its text loads. */
   subtitle?: string;
   onPress(): void;
 }
@@ -26,9 +27,16 @@ export function Tile({
       <AppText variant="label" maxFontSizeMultiplier={1.3} style={styles.title}>
         {title}
       </AppText>
-      <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
-        {subtitle}
-      </AppText>
+      {subtitle !== undefined && (
+        <AppText
+          variant="caption"
+          tone="muted"
+          maxFontSizeMultiplier={1.3}
+          style={styles.subtitle}
+        >
+          {subtitle}
+        </AppText>
+      )}
     </Touchable>
   );
 }
@@ -36,7 +44,7 @@ export function Tile({
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     tile: {
-      flex: 1,
+      flexGrow: 1,
       paddingVertical: 12,
       paddingLeft: 10,
       paddingRight: 4,
@@ -44,5 +52,6 @@ const useStyles = createThemedStyles(colors =>
       backgroundColor: colors.surface,
     },
     title: { marginTop: 4, fontSize: 14 },
+    subtitle: { minHeight: 18 },
   }),
 );

@@ -10,6 +10,7 @@ import { createThemedStyles, MIN_TOUCH_SIZE } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Touchable } from '../Touchable';
+import { useScreenSize } from '../useScreenSize';
 import { ScoreDisc } from './ScoreDisc';
 
 const DISC_SIZE = 42;
@@ -31,11 +32,12 @@ export function OpenEndRow({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isNarrow } = useScreenSize();
   const face = faceByCode(stage.faceCode);
   const { scores, subtotal } = scoreEnd(end, stage);
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.narrowCard]}>
       <View style={styles.row}>
         <View style={styles.slots}>
           {scores.map((score, index) => {
@@ -66,10 +68,10 @@ export function OpenEndRow({
         </View>
         <AppText
           testID="end-subtotal"
-          variant="title"
+          variant={isNarrow ? 'figure' : 'title'}
           tone={end.isSighter ? 'muted' : 'text'}
           maxFontSizeMultiplier={1.3}
-          style={styles.subtotal}
+          style={[styles.subtotal, isNarrow && styles.narrowSubtotal]}
         >
           {subtotal}
         </AppText>
@@ -91,10 +93,24 @@ export function OpenEndRow({
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     card: { gap: 0, paddingVertical: 8, paddingLeft: 8 },
+    // Six full-size touch targets and the subtotal need the card's whole width.
+    narrowCard: {
+      marginLeft: -3,
+      paddingVertical: 0,
+      paddingLeft: 0,
+      paddingRight: 0,
+      backgroundColor: colors.background,
+    },
     row: { flexDirection: 'row', alignItems: 'center' },
-    slots: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+    slots: {
+      flex: 1,
+      minWidth: 6 * MIN_TOUCH_SIZE,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+    },
     slot: {
       width: '16.6%',
+      minWidth: MIN_TOUCH_SIZE,
       minHeight: MIN_TOUCH_SIZE,
       padding: 3,
       alignItems: 'center',
@@ -103,6 +119,7 @@ const useStyles = createThemedStyles(colors =>
     },
     selectedSlot: { backgroundColor: colors.link },
     subtotal: { minWidth: 42, textAlign: 'right' },
+    narrowSubtotal: { minWidth: 27 },
     notice: { paddingHorizontal: 6 },
   }),
 );

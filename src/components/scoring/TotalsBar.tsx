@@ -8,8 +8,9 @@ import { useFormat } from '../../hooks/useFormat';
 import { getCountLabel } from '../../i18n/archeryLabels';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { UNKNOWN_VALUE } from '../Figure';
+import { useScreenSize } from '../useScreenSize';
 
-const UNKNOWN_VALUE = '–';
 const MAX_FONT_SCALE = 1.2;
 
 function Statistic({
@@ -45,6 +46,7 @@ function Statistic({
 export function TotalsBar({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
+  const { isShort } = useScreenSize();
   const totals = computeTotals(session);
   const [firstStage] = session.stages;
   const counts = firstStage
@@ -52,7 +54,7 @@ export function TotalsBar({ session }: { session: Session }): ReactElement {
     : [];
 
   return (
-    <Card style={styles.bar}>
+    <Card style={[styles.bar, isShort && styles.shortBar]}>
       <View
         accessible
         role="group"
@@ -107,6 +109,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingVertical: 10,
   },
+  shortBar: { paddingVertical: 3 },
   total: {
     flex: 2,
     flexDirection: 'row',

@@ -12,6 +12,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
+import { Columns } from '../../components/Row';
 import { isStaffRole, type Club } from '../../contract/clubs';
 import { useClubOverview } from '../../hooks/club/useClubOverview';
 import { useAmountFormat } from '../../hooks/club/useMoney';
@@ -35,7 +36,7 @@ export function ClubTiles({ club }: { club: Club }): ReactElement {
 
   return (
     <View style={styles.tiles}>
-      <View style={styles.row}>
+      <Columns>
         <Tile
           icon={Users}
           title={t('club.members.title')}
@@ -48,14 +49,14 @@ export function ClubTiles({ club }: { club: Club }): ReactElement {
           subtitle={t('club.home.teamCount', { count: club.teams.length })}
           onPress={() => navigation.navigate('ClubTeams', params)}
         />
-      </View>
-      <View style={styles.row}>
+      </Columns>
+      <Columns>
         <Tile
           icon={CalendarDays}
           title={t('club.calendar.title')}
           subtitle={
             weekEventCount === undefined
-              ? undefined
+              ? ''
               : t('club.home.eventCount', { count: weekEventCount })
           }
           onPress={() => navigation.navigate('ClubCalendar', params)}
@@ -65,19 +66,19 @@ export function ClubTiles({ club }: { club: Club }): ReactElement {
           title={t('club.dues.title')}
           subtitle={
             owedAmount === undefined
-              ? undefined
+              ? ''
               : t('club.dues.amountOwed', { amount: formatAmount(owedAmount) })
           }
           onPress={openDues}
         />
-      </View>
-      <View style={styles.row}>
+      </Columns>
+      <Columns>
         <Tile
           icon={ClipboardCheck}
           title={t('club.assignments.title')}
           subtitle={
             openAssignmentCount === undefined
-              ? undefined
+              ? ''
               : t('club.home.openCount', { count: openAssignmentCount })
           }
           onPress={() => navigation.navigate('ClubAssignments', params)}
@@ -88,7 +89,7 @@ export function ClubTiles({ club }: { club: Club }): ReactElement {
           subtitle={t('club.home.competitionsHint')}
           onPress={() => navigation.navigate('Competitions', params)}
         />
-      </View>
+      </Columns>
       {isStaffRole(club.role) && (
         <ListRow
           icon={ChartLine}
@@ -103,5 +104,4 @@ export function ClubTiles({ club }: { club: Club }): ReactElement {
 
 const styles = StyleSheet.create({
   tiles: { gap: 8 },
-  row: { flexDirection: 'row', gap: 8 },
 });

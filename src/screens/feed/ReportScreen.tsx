@@ -1,12 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { Screen } from '../../components/Screen';
-import { SectionTitle } from '../../components/SectionTitle';
 import { SwitchRow } from '../../components/SwitchRow';
 import {
   REPORT_REASONS,
@@ -22,7 +20,7 @@ export function ReportScreen({
   const { target, author } = route.params;
   const { t } = useTranslation();
   const { isSending, sendReport } = useReport(target, author.id);
-  const [reason, setReason] = useState<ReportReason | null>(null);
+  const [reason, setReason] = useState<ReportReason>();
   const [shouldBlock, setShouldBlock] = useState(false);
 
   return (
@@ -32,28 +30,20 @@ export function ReportScreen({
       footer={
         <Button
           label={t('feed.report.send')}
-          disabled={reason === null}
+          disabled={reason === undefined}
           isLoading={isSending}
           onPress={() => reason && sendReport({ reason, shouldBlock })}
         />
       }
     >
-      <SectionTitle title={t('feed.report.reason')} />
-      <View
-        role="radiogroup"
-        aria-label={t('feed.report.reason')}
-        style={styles.reasons}
-      >
-        {REPORT_REASONS.map(option => (
-          <Chip
-            key={option}
-            role="radio"
-            label={t(`feed.report.reasons.${option}`)}
-            isSelected={option === reason}
-            onPress={() => setReason(option)}
-          />
-        ))}
-      </View>
+      <ChipGroup<ReportReason>
+        label={t('feed.report.reason')}
+        layout="column"
+        options={REPORT_REASONS}
+        getOptionLabel={option => t(`feed.report.reasons.${option}`)}
+        value={reason}
+        onChange={setReason}
+      />
       <SwitchRow
         title={t('feed.report.alsoBlock', { name: author.displayName })}
         value={shouldBlock}
@@ -65,7 +55,3 @@ export function ReportScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  reasons: { gap: 8, paddingBottom: 8 },
-});

@@ -6,17 +6,17 @@ import { getCardCounts } from '../../archery/cardCounts';
 import { faceByCode } from '../../archery/faces';
 import type { Point } from '../../archery/session';
 import { AppText } from '../../components/AppText';
-import { Figure } from '../../components/Figure';
+import { UNKNOWN_VALUE } from '../../components/Figure';
+import { FigureRow } from '../../components/FigureRow';
 import { createFaceProjection } from '../../components/scoring/faceProjection';
 import { FaceSvg } from '../../components/scoring/FaceSvg';
 import type { SessionCardData } from '../../contract/sharedSessions';
 import { useFormat } from '../../hooks/useFormat';
-import { getSessionTitle, translateLabel } from '../../i18n/archeryLabels';
+import { getCountLabel, getSessionTitle } from '../../i18n/archeryLabels';
 import { createThemedStyles, MARK_COLORS, RADII } from '../../theme';
 
 /** The side of the drawing in SVG units. */
 const VIEW_BOX_SIZE = 200;
-const UNKNOWN_COUNT = '–';
 const SINGLE_SPOT = [{ x: 0, y: 0 }];
 
 const MarkedFace = memo(function MarkedFace({
@@ -108,21 +108,17 @@ export function SessionCard({ card, isTall }: Props): ReactElement {
       </View>
       {card.average !== null && (
         <View style={styles.statistics}>
-          {counts.map((count, index) => (
-            <Figure
-              key={count.field}
-              alignment="center"
-              label={
-                translateLabel(t, count) +
-                (counts[index - 1]?.field === 'xCount' ? '+X' : '')
-              }
-              value={String(card[count.field] ?? UNKNOWN_COUNT)}
-            />
-          ))}
-          <Figure
-            alignment="center"
-            label={t('archery.average')}
-            value={formatNumber(card.average, 2)}
+          <FigureRow
+            figures={[
+              ...counts.map(count => ({
+                label: getCountLabel(t, count, counts),
+                value: String(card[count.field] ?? UNKNOWN_VALUE),
+              })),
+              {
+                label: t('archery.average'),
+                value: formatNumber(card.average, 2),
+              },
+            ]}
           />
         </View>
       )}
@@ -151,10 +147,6 @@ const useStyles = createThemedStyles(colors =>
       columnGap: 4,
     },
     statistics: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      justifyContent: 'space-around',
-      gap: 8,
       paddingTop: 10,
       borderTopWidth: 1,
       borderColor: colors.divider,

@@ -1,11 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { Check, Users, X } from '../../icons';
+import { Users } from '../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
+import { RequestButtons } from '../../components/RequestButtons';
 import { PersonRow } from '../../components/people/PersonRow';
 import { Screen } from '../../components/Screen';
 import {
@@ -31,22 +31,14 @@ function RequestRow({ person }: { person: Person }): ReactElement {
     <PersonRow
       person={person}
       trailing={
-        <>
-          <IconButton
-            icon={X}
-            tone="muted"
-            label={t('profile.follow.decline', { name })}
-            disabled={isPending}
-            onPress={() => decline.mutate(input)}
-          />
-          <IconButton
-            icon={Check}
-            variant="filled"
-            label={t('profile.follow.approve', { name })}
-            disabled={isPending}
-            onPress={() => approve.mutate(input)}
-          />
-        </>
+        <RequestButtons
+          declineLabel={t('profile.follow.decline', { name })}
+          approveLabel={t('profile.follow.approve', { name })}
+          disabled={isPending}
+          onAnswer={isApproved =>
+            (isApproved ? approve : decline).mutate(input)
+          }
+        />
       }
     />
   );

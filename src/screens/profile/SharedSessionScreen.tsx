@@ -5,6 +5,7 @@ import {
   getPositionedArrows,
   MIN_GROUP_ARROW_COUNT,
 } from '../../archery/groups';
+import { CollapsibleCard } from '../../components/CollapsibleCard';
 import {
   getVisibleData,
   QueryPlaceholder,
@@ -17,7 +18,6 @@ import { getSharedSession } from '../../contract/sharedSessions';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useFormat } from '../../hooks/useFormat';
 import { getSessionTitle, joinDetails } from '../../i18n/archeryLabels';
-import { CollapsibleCard } from '../train/analysis/detail/CollapsibleCard';
 import { GroupSection } from '../train/analysis/detail/GroupSection';
 
 /** A session as other people see it: read-only and without notes. */

@@ -8,7 +8,6 @@ import { getVisibleData } from '../../components/QueryView';
 import { getOwnRank, type RankingFilter } from '../../contract/rankings';
 import { useUser } from '../../hooks/useAccount';
 import { useApiQuery } from '../../hooks/useApiQuery';
-import { createThemedStyles } from '../../theme';
 import { RankedScore } from './RankingRow';
 
 interface Props {
@@ -19,7 +18,6 @@ interface Props {
 /** Empty until it has loaded; the list above it shows the loading and error states. */
 export function OwnRank({ roundCode, filter }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { isPrivate } = useUser().user;
   const data = getVisibleData(
     useApiQuery(getOwnRank, { params: { roundCode }, query: filter }),
@@ -32,7 +30,7 @@ export function OwnRank({ roundCode, filter }: Props): ReactElement | null {
   }
   const { rank, archerCount } = data.entry;
   return (
-    <Card style={styles.card}>
+    <Card isHighlighted style={styles.card}>
       <View style={styles.text}>
         <AppText variant="heading">
           {t('stats.rankings.ownPlace', { rank, total: archerCount })}
@@ -48,15 +46,7 @@ export function OwnRank({ roundCode, filter }: Props): ReactElement | null {
   );
 }
 
-const useStyles = createThemedStyles(colors =>
-  StyleSheet.create({
-    card: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      paddingVertical: 10,
-      borderWidth: 1,
-      borderColor: colors.action,
-    },
-    text: { flex: 1 },
-  }),
-);
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 10 },
+  text: { flex: 1 },
+});

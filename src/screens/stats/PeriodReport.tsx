@@ -6,8 +6,7 @@ import { listBowTypes } from '../../archery/trends';
 import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
-import { Figure } from '../../components/Figure';
-import { Columns } from '../../components/Row';
+import { FigureRow } from '../../components/FigureRow';
 import type { StatisticsReport } from '../../hooks/stats/statisticsReport';
 import { useUser } from '../../hooks/useAccount';
 import { useFormat } from '../../hooks/useFormat';
@@ -72,23 +71,19 @@ export const PeriodReport = memo(function PeriodReport({
   return (
     <>
       <Card testID="period-totals">
-        <Columns>
-          <Figure
-            label={t('stats.sessions')}
-            value={formatNumber(totals.sessionCount)}
-            alignment="center"
-          />
-          <Figure
-            label={t('stats.arrows')}
-            value={formatNumber(arrowCount)}
-            alignment="center"
-          />
-          <Figure
-            label={t('stats.completeRounds')}
-            value={formatNumber(roundCount)}
-            alignment="center"
-          />
-        </Columns>
+        <FigureRow
+          figures={[
+            {
+              label: t('stats.sessions'),
+              value: formatNumber(totals.sessionCount),
+            },
+            { label: t('stats.arrows'), value: formatNumber(arrowCount) },
+            {
+              label: t('stats.completeRounds'),
+              value: formatNumber(roundCount),
+            },
+          ]}
+        />
       </Card>
       <BowTrends report={report} />
       <VolumeCard volume={volume} />

@@ -9,7 +9,6 @@ import type { RankingEntry } from '../../contract/rankings';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../i18n/archeryLabels';
-import { createThemedStyles } from '../../theme';
 
 const PODIUM_SIZE = 3;
 
@@ -29,11 +28,10 @@ export function RankedScore({ entry }: { entry: RankingEntry }): ReactElement {
 
 export function RankingRow({ entry }: { entry: RankingEntry }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { formatRelativeDay } = useFormat();
   const isOwn = entry.person.id === useAccount().userId;
   return (
-    <Card testID="ranking-row" style={[styles.row, isOwn && styles.ownRow]}>
+    <Card testID="ranking-row" isHighlighted={isOwn} style={styles.row}>
       <AppText
         variant="heading"
         tone={entry.rank <= PODIUM_SIZE ? 'warning' : 'muted'}
@@ -53,17 +51,13 @@ export function RankingRow({ entry }: { entry: RankingEntry }): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(colors =>
-  StyleSheet.create({
-    row: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      paddingVertical: 8,
-      paddingLeft: 8,
-      borderWidth: 1,
-      borderColor: colors.surface,
-    },
-    ownRow: { borderColor: colors.action },
-    rank: { minWidth: 24, textAlign: 'center' },
-  }),
-);
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: 8,
+    paddingLeft: 6,
+  },
+  rank: { minWidth: 24, textAlign: 'center' },
+});

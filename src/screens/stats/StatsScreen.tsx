@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { CalendarRange, ListOrdered, Share2, Trophy } from '../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { LoadingState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Columns } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { Tile } from '../../components/Tile';
 import type { StatisticsPeriod } from '../../hooks/stats/statisticsPeriod';
 import { useStatistics } from '../../hooks/stats/useStatistics';
 import { PeriodPicker } from './PeriodPicker';
@@ -41,16 +41,14 @@ export function StatsScreen(): ReactElement {
       }
     >
       <Columns>
-        <Button
-          variant="secondary"
+        <Tile
           icon={Trophy}
-          label={t('stats.bests.title')}
+          title={t('stats.bests.title')}
           onPress={() => navigation.navigate('PersonalBests')}
         />
-        <Button
-          variant="secondary"
+        <Tile
           icon={ListOrdered}
-          label={t('stats.rankings.title')}
+          title={t('stats.rankings.title')}
           onPress={() => navigation.navigate('Rankings')}
         />
       </Columns>

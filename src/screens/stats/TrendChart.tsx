@@ -5,9 +5,10 @@ import type { PeriodStatistics } from '../../archery/periodStatistics';
 import { AppText } from '../../components/AppText';
 import { LineChart } from '../../components/charts/LineChart';
 import { Figure } from '../../components/Figure';
+import { Row } from '../../components/Row';
+import { TitleBlock } from '../../components/TitleBlock';
 import type { StatisticsReport } from '../../hooks/stats/statisticsReport';
 import { useFormat } from '../../hooks/useFormat';
-import { ChartHeading } from './ChartHeading';
 import { PERIOD_FORMATS } from './periodFormats';
 
 interface Props {
@@ -48,13 +49,14 @@ export function TrendChart({
 
   return (
     <>
-      <ChartHeading title={title} hint={hint}>
+      <Row>
+        <TitleBlock isHeading title={title} subtitle={hint} />
         <Figure
           label={t('archery.average')}
           value={formatNumber(mean, fractionDigits)}
           alignment="flex-end"
         />
-      </ChartHeading>
+      </Row>
       {points.length === 1 ? (
         <AppText variant="caption" tone="muted">
           {t('stats.noTrend')}

@@ -6,10 +6,10 @@ import { Card } from '../../components/Card';
 import { BarChart } from '../../components/charts/BarChart';
 import { Figure } from '../../components/Figure';
 import { Row } from '../../components/Row';
+import { TitleBlock } from '../../components/TitleBlock';
 import type { Volume } from '../../hooks/stats/volume';
 import { useFormat } from '../../hooks/useFormat';
 import { useTheme } from '../../theme';
-import { ChartHeading } from './ChartHeading';
 import { PERIOD_FORMATS } from './periodFormats';
 
 function LegendItem({
@@ -43,13 +43,14 @@ export function VolumeCard({ volume }: { volume: Volume }): ReactElement {
 
   return (
     <Card>
-      <ChartHeading title={t('stats.volume.title')} hint={hint}>
+      <Row>
+        <TitleBlock isHeading title={t('stats.volume.title')} subtitle={hint} />
         <Figure
           label={t('stats.volume.highest')}
           value={formatNumber(Math.max(...bars.map(bar => bar.value)))}
           alignment="flex-end"
         />
-      </ChartHeading>
+      </Row>
       <BarChart
         bars={bars}
         height={130}

@@ -8,7 +8,6 @@ import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { useOpenSession } from '../../hooks/train/useOpenSession';
 import { getSessionTitle, joinDetails } from '../../i18n/archeryLabels';
-import { createThemedStyles } from '../../theme';
 import { SyncIndicator } from './SyncIndicator';
 
 export function InProgressCard({
@@ -17,14 +16,13 @@ export function InProgressCard({
   summary: SessionSummary;
 }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const openSession = useOpenSession();
   const endNumber = Math.min(
     summary.confirmedEndCount + 1,
     summary.plannedEndCount,
   );
   return (
-    <Card style={styles.card}>
+    <Card isHighlighted>
       <Row>
         <View style={styles.description}>
           <AppText variant="caption" tone="muted">
@@ -51,10 +49,7 @@ export function InProgressCard({
   );
 }
 
-const useStyles = createThemedStyles(colors =>
-  StyleSheet.create({
-    card: { borderWidth: 1, borderColor: colors.action },
-    description: { flex: 1, gap: 2 },
-    total: { fontSize: 28 },
-  }),
-);
+const styles = StyleSheet.create({
+  description: { flex: 1, gap: 2 },
+  total: { fontSize: 28 },
+});

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { Plus, Tally5, Timer } from '../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { FREE_SESSIONS_PER_MONTH } from '../../archery/freeTier';
+import { Columns } from '../../components/Row';
 import { useTodayArrowCount } from '../../hooks/train/useCounter';
 import { useFreeSessionsLeft } from '../../hooks/pro/useFreeSessionsLeft';
 import { useShootSec } from '../../hooks/train/useTimer';
@@ -15,19 +15,25 @@ export function TrainTiles(): ReactElement {
   const shootSec = useShootSec();
   const todayArrowCount = useTodayArrowCount();
   const sessionsLeft = useFreeSessionsLeft();
+
+  function getAllowanceLabel(): string {
+    if (sessionsLeft === undefined) {
+      return '';
+    }
+    return sessionsLeft === 'unlimited'
+      ? t('pro.unlimited')
+      : t('pro.sessionsLeft', {
+          remaining: sessionsLeft,
+          limit: FREE_SESSIONS_PER_MONTH,
+        });
+  }
+
   return (
-    <View style={styles.tiles}>
+    <Columns>
       <Tile
         icon={Plus}
         title={t('train.newSession')}
-        subtitle={
-          typeof sessionsLeft === 'number'
-            ? t('pro.sessionsLeft', {
-                remaining: sessionsLeft,
-                limit: FREE_SESSIONS_PER_MONTH,
-              })
-            : sessionsLeft && t('pro.unlimited')
-        }
+        subtitle={getAllowanceLabel()}
         onPress={() => navigation.navigate('NewSession')}
       />
       <Tile
@@ -42,10 +48,6 @@ export function TrainTiles(): ReactElement {
         subtitle={t('counter.todayShort', { total: todayArrowCount })}
         onPress={() => navigation.navigate('Counter')}
       />
-    </View>
+    </Columns>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: 8 },
-});

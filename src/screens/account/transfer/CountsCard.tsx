@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { Columns } from '../../../components/Row';
+import { FigureRow } from '../../../components/FigureRow';
 import { useFormat } from '../../../hooks/useFormat';
 
 interface Props {
@@ -14,23 +14,21 @@ export function CountsCard({ counts, caption }: Props): ReactElement {
   const { formatNumber } = useFormat();
   return (
     <Card testID="counts">
-      <Columns>
-        {counts.map(({ label, value }) => (
-          <View key={label} accessible>
-            <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
-              {formatNumber(value)}
-            </AppText>
-            <AppText variant="caption" tone="muted">
-              {label}
-            </AppText>
-          </View>
-        ))}
-      </Columns>
+      <FigureRow
+        figures={counts.map(({ label, value }) => ({
+          label,
+          value: formatNumber(value),
+        }))}
+      />
       {caption !== null && (
-        <AppText variant="caption" tone="muted">
+        <AppText variant="caption" tone="muted" style={styles.caption}>
           {caption}
         </AppText>
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  caption: { textAlign: 'center' },
+});

@@ -7,6 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { FigureRow } from '../../../components/FigureRow';
 import { List } from '../../../components/List';
 import {
   getVisibleData,
@@ -22,7 +23,6 @@ import { useFormat } from '../../../hooks/useFormat';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { matchesSearch } from '../../../i18n/textSearch';
 import { CheckButton } from '../CheckButton';
-import { Figures } from '../Figures';
 import { NoMembers } from '../NoMembers';
 
 const COUNTED_STATUSES = ['present', 'absent', 'unmarked'] as const;
@@ -97,7 +97,7 @@ export function AttendanceChecklist({ params, teamId }: Props): ReactElement {
         header={
           <>
             <Card>
-              <Figures
+              <FigureRow
                 figures={COUNTED_STATUSES.map(status => ({
                   label: t(`club.attendance.statuses.${status}`),
                   value: formatNumber(filterByStatus(status).length),

@@ -15,9 +15,15 @@ import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Touchable } from '../../../components/Touchable';
+import { useScreenSize } from '../../../components/useScreenSize';
 import { useFormat } from '../../../hooks/useFormat';
 import { toCalendarDate } from '../../../i18n/formatters';
-import { createThemedStyles, MIN_TOUCH_SIZE, RADII } from '../../../theme';
+import {
+  createThemedStyles,
+  MIN_TOUCH_SIZE,
+  RADII,
+  SCREEN_PADDING,
+} from '../../../theme';
 import { LONG_DAY_FORMAT } from './OccurrenceRow';
 
 const MAX_DOT_COUNT = 3;
@@ -95,6 +101,7 @@ export function MonthGrid(props: Props): ReactElement {
   const styles = useStyles();
   const { formatDate, formatMonth } = useFormat();
   const month = getMonth(props.selectedDate);
+  const { isNarrow } = useScreenSize();
   const weeks = listWeeks(month);
 
   function showMonth(monthOffset: number): void {
@@ -102,7 +109,7 @@ export function MonthGrid(props: Props): ReactElement {
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.narrowCard]}>
       <Row>
         <IconButton
           icon={ChevronLeft}
@@ -150,6 +157,8 @@ export function MonthGrid(props: Props): ReactElement {
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     card: { gap: 2, paddingHorizontal: 2, paddingTop: 4, paddingBottom: 6 },
+    // Seven full-size touch targets need the whole width of the screen.
+    narrowCard: { marginHorizontal: -SCREEN_PADDING, borderRadius: 0 },
     heading: { flex: 1, textAlign: 'center' },
     week: { flexDirection: 'row' },
     day: {

@@ -20,7 +20,6 @@ import {
 import { useFormat } from '../../../hooks/useFormat';
 import { joinDetails } from '../../../i18n/archeryLabels';
 import { toCalendarDate } from '../../../i18n/formatters';
-import { createThemedStyles } from '../../../theme';
 import { getTeamName } from '../TeamPickers';
 import { LONG_DAY_FORMAT } from './OccurrenceRow';
 
@@ -38,7 +37,6 @@ function findNextOccurrence(
 
 export function NextEventCard({ club }: { club: Club }): ReactElement | null {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const { formatDate, formatTime } = useFormat();
   const events = useClubEvents(club.id).data?.events ?? [];
@@ -55,7 +53,7 @@ export function NextEventCard({ club }: { club: Club }): ReactElement | null {
   const { event, date, startsAt } = occurrence;
   const isToday = date === toCalendarDate(new Date());
   return (
-    <Card style={styles.card}>
+    <Card isHighlighted>
       <View style={styles.description}>
         <AppText variant="caption" tone="muted">
           {joinDetails(
@@ -86,9 +84,6 @@ export function NextEventCard({ club }: { club: Club }): ReactElement | null {
   );
 }
 
-const useStyles = createThemedStyles(colors =>
-  StyleSheet.create({
-    card: { borderWidth: 1, borderColor: colors.action },
-    description: { gap: 2 },
-  }),
-);
+const styles = StyleSheet.create({
+  description: { gap: 2 },
+});

@@ -2,22 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { ChevronRight } from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { computeScoreChange } from '../../../archery/club/scoreTrend';
 import { roundByCode } from '../../../archery/rounds';
-import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
-import { Figure, type FigureProps } from '../../../components/Figure';
+import {
+  Figure,
+  UNKNOWN_VALUE,
+  type FigureProps,
+} from '../../../components/Figure';
+import { FigureRow } from '../../../components/FigureRow';
 import { ListRow } from '../../../components/ListRow';
 import { Row } from '../../../components/Row';
+import { TitleBlock } from '../../../components/TitleBlock';
 import { Touchable } from '../../../components/Touchable';
 import type { SquadAthlete } from '../../../contract/clubCoaching';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTheme } from '../../../theme';
-import { Figures } from '../Figures';
-
-const UNKNOWN_VALUE = '–';
 
 interface Props {
   clubId: string;
@@ -77,17 +79,10 @@ export function AthleteCard({
       <Card>
         <Row style={styles.identity}>
           <Avatar name={name} />
-          <View style={styles.description}>
-            <AppText variant="label" numberOfLines={2}>
-              {name}
-            </AppText>
-            <AppText variant="caption" tone="muted">
-              {roundName}
-            </AppText>
-          </View>
+          <TitleBlock title={name} subtitle={roundName} />
           <ChevronRight size={20} color={colors.muted} />
         </Row>
-        <Figures
+        <FigureRow
           figures={[
             attendanceFigure,
             {
@@ -111,5 +106,4 @@ export function AthleteCard({
 
 const styles = StyleSheet.create({
   identity: { gap: 12 },
-  description: { flex: 1, gap: 1 },
 });

@@ -7,6 +7,7 @@ import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Row } from '../../../components/Row';
+import { TitleBlock } from '../../../components/TitleBlock';
 import { Touchable } from '../../../components/Touchable';
 
 const STATUS_TONES = {
@@ -41,14 +42,7 @@ export function ProgressCard({
     <Touchable onPress={() => onPress()}>
       <Card style={styles.card}>
         <Row>
-          <View style={styles.description}>
-            <AppText variant="label">{title}</AppText>
-            {subtitle !== undefined && (
-              <AppText variant="caption" tone="muted">
-                {subtitle}
-              </AppText>
-            )}
-          </View>
+          <TitleBlock title={title} subtitle={subtitle} />
           <Badge tone={tone} label={t(`club.assignments.statuses.${status}`)} />
         </Row>
         <View aria-hidden>
@@ -64,5 +58,4 @@ export function ProgressCard({
 
 const styles = StyleSheet.create({
   card: { gap: 8 },
-  description: { flex: 1, gap: 1 },
 });

@@ -9,9 +9,9 @@ import {
 import type { Currency } from '../../../archery/club/money';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { FigureRow } from '../../../components/FigureRow';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { useAmountFormat } from '../../../hooks/club/useMoney';
-import { Figures } from '../Figures';
 
 interface Props {
   balances: Balance[];
@@ -29,7 +29,7 @@ export function BalanceCard({
   const total = sumBalances(balances);
   return (
     <Card>
-      <Figures
+      <FigureRow
         figures={[
           { label: t('club.dues.billed'), value: formatAmount(total.amount) },
           { label: t('club.dues.paid'), value: formatAmount(total.paidAmount) },

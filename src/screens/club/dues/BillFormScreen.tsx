@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { UNKNOWN_VALUE } from '../../../components/Figure';
+import { FigureRow } from '../../../components/FigureRow';
 import { FormTextField } from '../../../components/FormFields';
 import { Screen } from '../../../components/Screen';
 import { useBillForm } from '../../../hooks/club/useBillForm';
 import { useAmountFormat } from '../../../hooks/club/useMoney';
 import { useFormat } from '../../../hooks/useFormat';
-import { Figures } from '../Figures';
 import type { ClubScreenProps } from '../withClub';
 import { PeriodField } from './PeriodField';
 
@@ -53,7 +54,7 @@ export function BillFormScreen({ club }: ClubScreenProps): ReactElement {
         />
       ))}
       <Card>
-        <Figures
+        <FigureRow
           figures={[
             {
               label: t('club.members.title'),
@@ -61,7 +62,10 @@ export function BillFormScreen({ club }: ClubScreenProps): ReactElement {
             },
             {
               label: t('club.bill.total'),
-              value: totalAmount === null ? '–' : formatAmount(totalAmount),
+              value:
+                totalAmount === null
+                  ? UNKNOWN_VALUE
+                  : formatAmount(totalAmount),
             },
           ]}
         />

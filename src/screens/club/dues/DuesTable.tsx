@@ -6,13 +6,13 @@ import {
 } from '../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { PagedList } from '../../../components/PagedList';
 import { SearchField } from '../../../components/SearchField';
+import { useScreenSize } from '../../../components/useScreenSize';
 import {
   DUES_FILTERS,
   listDues,
@@ -28,8 +28,6 @@ import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { NoMembers } from '../NoMembers';
 import { BalanceCard } from './BalanceCard';
 import { DuesTableHeader, DuesTableRow } from './DuesTableRows';
-
-const MIN_WIDTH_FOR_THREE_COLUMNS = 375;
 
 interface Props {
   club: Club;
@@ -50,8 +48,7 @@ export function DuesTable({
   const { searchField, search } = useSearch();
   const [filter, setFilter] = useState<DuesFilter>('all');
   const [hiddenLaterCount, setHiddenLaterCount] = useState(0);
-  const columnCount =
-    useWindowDimensions().width < MIN_WIDTH_FOR_THREE_COLUMNS ? 2 : 3;
+  const columnCount = useScreenSize().isNarrow ? 2 : 3;
   const firstIndex = Math.max(
     summary.periods.length - columnCount - hiddenLaterCount,
     0,

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
+import { FigureRow } from '../../../components/FigureRow';
 import { List } from '../../../components/List';
 import { ListRow } from '../../../components/ListRow';
 import type { ImportPreview } from '../../../hooks/club/useMemberImport';
 import { useFormat } from '../../../hooks/useFormat';
 import { joinDetails } from '../../../i18n/archeryLabels';
-import { Figures } from '../Figures';
 
 /** Lines with errors come first. */
 export function ImportPreviewList({
@@ -27,7 +27,7 @@ export function ImportPreviewList({
       header={
         <>
           <Card>
-            <Figures
+            <FigureRow
               figures={[
                 { label: t('club.import.new'), value: formatNumber(newCount) },
                 {

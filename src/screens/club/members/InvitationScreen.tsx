@@ -1,12 +1,12 @@
-import { Check, Inbox, X } from '../../../icons';
+import { Inbox } from '../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { PagedList } from '../../../components/PagedList';
+import { RequestButtons } from '../../../components/RequestButtons';
 import { Screen } from '../../../components/Screen';
 import { SectionTitle } from '../../../components/SectionTitle';
 import {
@@ -82,22 +82,12 @@ export function InvitationScreen({
             subtitle={formatRelativeDay(createdAt)}
             leading={<Avatar name={name} />}
             trailing={
-              <>
-                <IconButton
-                  icon={X}
-                  label={t('club.invite.decline', { name })}
-                  disabled={answer.isPending}
-                  onPress={() => answerRequest(userId, false)}
-                />
-                <IconButton
-                  icon={Check}
-                  variant="filled"
-                  tone="success"
-                  label={t('club.invite.approve', { name })}
-                  disabled={answer.isPending}
-                  onPress={() => answerRequest(userId, true)}
-                />
-              </>
+              <RequestButtons
+                declineLabel={t('club.invite.decline', { name })}
+                approveLabel={t('club.invite.approve', { name })}
+                disabled={answer.isPending}
+                onAnswer={isApproved => answerRequest(userId, isApproved)}
+              />
             }
           />
         )}

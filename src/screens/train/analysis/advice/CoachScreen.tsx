@@ -15,9 +15,8 @@ import { AppText } from '../../../../components/AppText';
 import { Banner } from '../../../../components/Banner';
 import { Card } from '../../../../components/Card';
 import { EmptyState } from '../../../../components/EmptyState';
-import { Figure } from '../../../../components/Figure';
+import { FigureRow } from '../../../../components/FigureRow';
 import { QueryView } from '../../../../components/QueryView';
-import { Columns } from '../../../../components/Row';
 import { Screen } from '../../../../components/Screen';
 import type { CoachReply } from '../../../../contract/coach';
 import { useCoachReplies } from '../../../../hooks/analysis/useCoachReplies';
@@ -51,22 +50,20 @@ function ComparisonCard({
   const usual = Math.round(usualAverage * 100) / 100;
   return (
     <Card>
-      <Columns>
-        <Figure
-          label={t('coach.comparison.average')}
-          value={formatNumber(current, 2)}
-        />
-        <Figure
-          label={t('coach.comparison.usual')}
-          value={formatNumber(usual, 2)}
-        />
-        <Figure
-          label={t('coach.comparison.difference')}
-          value={
-            (current > usual ? '+' : '') + formatNumber(current - usual, 2)
-          }
-        />
-      </Columns>
+      <FigureRow
+        figures={[
+          {
+            label: t('coach.comparison.average'),
+            value: formatNumber(current, 2),
+          },
+          { label: t('coach.comparison.usual'), value: formatNumber(usual, 2) },
+          {
+            label: t('coach.comparison.difference'),
+            value:
+              (current > usual ? '+' : '') + formatNumber(current - usual, 2),
+          },
+        ]}
+      />
       <AppText variant="caption" tone="muted">
         {t('coach.comparison.caption', { count: sessionCount })}
       </AppText>

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Figure, type FigureProps } from '../../components/Figure';
+import { Figure, type FigureProps } from './Figure';
 
 /** A row of labeled figures, which wraps when they are long. */
-export function Figures({ figures }: { figures: FigureProps[] }): ReactElement {
+export function FigureRow({
+  figures,
+}: {
+  figures: FigureProps[];
+}): ReactElement {
   return (
     <View style={styles.row}>
       {figures.map(figure => (

@@ -1,10 +1,10 @@
-import { ChevronDown, ChevronUp } from '../../../../icons';
+import { ChevronDown, ChevronUp } from '../icons';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../../components/AppText';
-import { Card } from '../../../../components/Card';
-import { Touchable } from '../../../../components/Touchable';
-import { useTheme } from '../../../../theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Touchable } from './Touchable';
+import { useTheme } from '../theme';
 
 interface Props {
   title: string;
