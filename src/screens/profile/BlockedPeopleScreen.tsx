@@ -12,21 +12,25 @@ import {
   unblockPerson,
   type Person,
 } from '../../contract/people';
-import { useConfirmedMutation } from '../../hooks/social/useConfirmedMutation';
+import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import { usePagedQuery } from '../../hooks/useApiQuery';
 
 function BlockedRow({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation();
-  const requestUnblock = useConfirmedMutation(
-    unblockPerson,
-    { params: { id: person.id } },
-    {
-      title: t('profile.block.unblockTitle', { name: person.displayName }),
-      message: t('profile.block.unblockMessage'),
-      confirmLabel: t('profile.block.unblock'),
-      isDestructive: false,
-    },
-  );
+  const confirmUnblock = useConfirmedMutation(unblockPerson);
+
+  function requestUnblock(): Promise<void> {
+    return confirmUnblock(
+      { params: { id: person.id } },
+      {
+        title: t('profile.block.unblockTitle', { name: person.displayName }),
+        message: t('profile.block.unblockMessage'),
+        confirmLabel: t('profile.block.unblock'),
+        isDestructive: false,
+      },
+    );
+  }
+
   return (
     <ListRow
       title={person.displayName}

@@ -15,7 +15,7 @@ import {
   type FollowList,
   type Person,
 } from '../../contract/people';
-import { useConfirmedMutation } from '../../hooks/social/useConfirmedMutation';
+import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import { useAccount } from '../../hooks/useAccount';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { usePagedQuery } from '../../hooks/useApiQuery';
@@ -46,15 +46,19 @@ function RequestRow({ person }: { person: Person }): ReactElement {
 
 function FollowerRow({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation();
-  const requestRemoval = useConfirmedMutation(
-    removeFollower,
-    { params: { id: person.id } },
-    {
-      title: t('profile.follow.removeTitle', { name: person.displayName }),
-      message: t('profile.follow.removeMessage'),
-      confirmLabel: t('profile.follow.remove'),
-    },
-  );
+  const confirmRemoval = useConfirmedMutation(removeFollower);
+
+  function requestRemoval(): Promise<void> {
+    return confirmRemoval(
+      { params: { id: person.id } },
+      {
+        title: t('profile.follow.removeTitle', { name: person.displayName }),
+        message: t('profile.follow.removeMessage'),
+        confirmLabel: t('profile.follow.remove'),
+      },
+    );
+  }
+
   return (
     <PersonRow
       person={person}

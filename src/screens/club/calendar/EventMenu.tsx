@@ -7,7 +7,7 @@ import {
   deleteEvent,
   setOccurrenceCancellation,
 } from '../../../contract/clubCalendar';
-import { useConfirmedMutation } from '../../../hooks/club/useConfirmedMutation';
+import { useConfirmedMutation } from '../../../hooks/useConfirmedMutation';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useFormat } from '../../../hooks/useFormat';
 import { LONG_DAY_FORMAT, type OccurrenceProps } from './OccurrenceRow';

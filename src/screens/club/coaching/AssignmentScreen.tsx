@@ -16,7 +16,7 @@ import {
   type Assignment,
 } from '../../../contract/clubCoaching';
 import { isStaffRole } from '../../../contract/clubs';
-import { useConfirmedMutation } from '../../../hooks/club/useConfirmedMutation';
+import { useConfirmedMutation } from '../../../hooks/useConfirmedMutation';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';

@@ -14,7 +14,7 @@ import {
   type PeriodBalance,
 } from '../../../contract/clubDues';
 import type { Club } from '../../../contract/clubs';
-import { useConfirmedMutation } from '../../../hooks/club/useConfirmedMutation';
+import { useConfirmedMutation } from '../../../hooks/useConfirmedMutation';
 import { useDuesExport } from '../../../hooks/club/useDuesExport';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useFormat } from '../../../hooks/useFormat';

@@ -14,7 +14,7 @@ import {
   listJoinRequests,
   renewInvitationCode,
 } from '../../../contract/clubJoining';
-import { useConfirmedMutation } from '../../../hooks/club/useConfirmedMutation';
+import { useConfirmedMutation } from '../../../hooks/useConfirmedMutation';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { usePagedQuery } from '../../../hooks/useApiQuery';
 import { useFormat } from '../../../hooks/useFormat';

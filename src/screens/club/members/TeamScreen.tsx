@@ -6,7 +6,7 @@ import { ActionMenu } from '../../../components/ActionMenu';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { deleteTeam } from '../../../contract/clubs';
-import { useConfirmedMutation } from '../../../hooks/club/useConfirmedMutation';
+import { useConfirmedMutation } from '../../../hooks/useConfirmedMutation';
 import { getTeamName } from '../TeamPickers';
 import type { ClubScreenProps } from '../withClub';
 import { MemberList } from './MemberList';

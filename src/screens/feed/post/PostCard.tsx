@@ -11,7 +11,7 @@ import { Row } from '../../../components/Row';
 import { Touchable } from '../../../components/Touchable';
 import { deletePost, type Post } from '../../../contract/feed';
 import { useAgeLabel } from '../../../hooks/social/useAgeLabel';
-import { useConfirmedMutation } from '../../../hooks/social/useConfirmedMutation';
+import { useConfirmedMutation } from '../../../hooks/useConfirmedMutation';
 import { useMediaUri } from '../../../hooks/social/useMediaUri';
 import { useSafetyActions } from '../../../hooks/social/useSafetyActions';
 import { useAccount } from '../../../hooks/useAccount';
@@ -35,15 +35,19 @@ function PostHeader({ post }: Props): ReactElement {
   const { userId } = useAccount();
   const ageLabel = useAgeLabel(createdAt);
   const safetyActions = useSafetyActions({ kind: 'post', id }, author);
-  const requestDeletion = useConfirmedMutation(
-    deletePost,
-    { params: { id } },
-    {
-      title: t('feed.post.deleteTitle'),
-      message: t('feed.post.deleteMessage'),
-      confirmLabel: t('common.delete'),
-    },
-  );
+  const confirmDeletion = useConfirmedMutation(deletePost);
+
+  function requestDeletion(): Promise<void> {
+    return confirmDeletion(
+      { params: { id } },
+      {
+        title: t('feed.post.deleteTitle'),
+        message: t('feed.post.deleteMessage'),
+        confirmLabel: t('common.delete'),
+      },
+    );
+  }
+
   return (
     <Row style={styles.header}>
       <PersonLink

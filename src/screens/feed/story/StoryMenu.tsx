@@ -6,7 +6,7 @@ import { ActionMenu } from '../../../components/ActionMenu';
 import { IconButton } from '../../../components/IconButton';
 import type { Person } from '../../../contract/people';
 import { deleteStory } from '../../../contract/stories';
-import { useConfirmedMutation } from '../../../hooks/social/useConfirmedMutation';
+import { useConfirmedMutation } from '../../../hooks/useConfirmedMutation';
 import { useSafetyActions } from '../../../hooks/social/useSafetyActions';
 import { useAccount } from '../../../hooks/useAccount';
 
@@ -25,15 +25,19 @@ export function StoryMenu({ storyId, author, onOpen }: Props): ReactElement {
     author,
     navigation.goBack,
   );
-  const requestDeletion = useConfirmedMutation(
-    deleteStory,
-    { params: { id: storyId } },
-    {
-      title: t('feed.stories.deleteTitle'),
-      message: t('feed.stories.deleteMessage'),
-      confirmLabel: t('common.delete'),
-    },
-  );
+  const confirmDeletion = useConfirmedMutation(deleteStory);
+
+  function requestDeletion(): Promise<void> {
+    return confirmDeletion(
+      { params: { id: storyId } },
+      {
+        title: t('feed.stories.deleteTitle'),
+        message: t('feed.stories.deleteMessage'),
+        confirmLabel: t('common.delete'),
+      },
+    );
+  }
+
   return (
     <ActionMenu
       title={t('feed.stories.seen', { name: author.displayName })}
