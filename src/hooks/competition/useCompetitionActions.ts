@@ -11,7 +11,7 @@ import {
 import { useServices } from '../../services/services';
 import { createCsvFile } from '../../transfer/csvWriter';
 import { formatResultsCsv } from '../../transfer/resultsCsv';
-import { useConfirmedMutation } from '../club/useConfirmedMutation';
+import { useConfirmedMutation } from '../useConfirmedMutation';
 import { useToast } from '../useToast';
 
 type CompetitionActions = Record<

@@ -27,7 +27,7 @@ import {
   COMPETITION_LIMITS,
   type Entry,
 } from '../../../../contract/competitions';
-import { useConfirmedMutation } from '../../../../hooks/club/useConfirmedMutation';
+import { useConfirmedMutation } from '../../../../hooks/useConfirmedMutation';
 import { useApiMutation } from '../../../../hooks/useApiMutation';
 import {
   getArcherLabel,

@@ -16,7 +16,7 @@ import {
   deleteBracket,
   type BracketDetail,
 } from '../../../../contract/competitionBrackets';
-import { useConfirmedMutation } from '../../../../hooks/club/useConfirmedMutation';
+import { useConfirmedMutation } from '../../../../hooks/useConfirmedMutation';
 import { useBracket } from '../../../../hooks/competition/useBracket';
 import {
   getCategoryLabel,

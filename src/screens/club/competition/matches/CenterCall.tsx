@@ -6,7 +6,7 @@ import { Banner } from '../../../../components/Banner';
 import { Button } from '../../../../components/Button';
 import { Columns } from '../../../../components/Row';
 import { callNearestArrow } from '../../../../contract/competitionBrackets';
-import { useConfirmedMutation } from '../../../../hooks/club/useConfirmedMutation';
+import { useConfirmedMutation } from '../../../../hooks/useConfirmedMutation';
 import { getCompetitorName, type MatchProps } from './MatchScore';
 
 /** The referee's decision of a shoot-off with equal scores. */
