@@ -37,7 +37,7 @@ export async function createI18n(language: Language): Promise<I18n> {
   );
   await i18n.init({
     lng: language,
-    fallbackLng: 'en',
+    fallbackLng: false,
     // React Native renders strings as text, never as markup.
     interpolation: { escapeValue: false },
   });

@@ -1,4 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import axios from 'axios';
 import { AccessibilityInfo } from 'react-native';
 import App from '../../../App';
@@ -16,7 +22,10 @@ async function launchSignedIn(overrides?: Partial<Services>) {
   const device = createTestServices(overrides);
   render(<App services={device.services} />);
   await pressControl('Sign in');
-  fireEvent.changeText(await screen.findByLabelText('Display name'), 'Test Archer');
+  fireEvent.changeText(
+    await screen.findByLabelText('Display name'),
+    'Test Archer',
+  );
   await pressControl('18 or over', 'radio');
   await pressControl('Get started');
   return device;
@@ -36,12 +45,18 @@ test('an end can be scored through accessible controls alone, and each total is 
   await startKeypadRound();
 
   for (const label of ['X', '10', '9', '9', '8', 'M']) {
-    await pressControl(label);
+    fireEvent.press(
+      within(screen.getByTestId('keypad')).getByRole('button', { name: label }),
+    );
   }
   await pressControl('Confirm end');
 
-  expect(screen.getByLabelText('End 1: X, 10, 9, 9, 8, M. Subtotal 46')).toBeOnTheScreen();
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Total 46 out of 60');
+  expect(
+    screen.getByLabelText('End 1: X, 10, 9, 9, 8, M. Subtotal 46'),
+  ).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Total 46 out of 60',
+  );
 });
 
 test('an arrow entered while the storage is full is reported, and stored by the retry', async () => {
@@ -68,9 +83,13 @@ test('a render error is confined to its screen, which offers a way back', async 
     },
   });
   await pressControl(/New session/);
-  expect(await screen.findByText('This screen stopped working')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This screen stopped working'),
+  ).toBeOnTheScreen();
 
   await pressControl('Back');
 
-  expect(await screen.findByRole('heading', { name: 'Train' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('heading', { name: 'Train' }),
+  ).toBeOnTheScreen();
 });
