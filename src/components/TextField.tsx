@@ -20,6 +20,8 @@ export function TextField({
         aria-label={label}
         placeholderTextColor={colors.muted}
         keyboardAppearance={scheme}
+        // iOS leaves a multiline input under the keyboard if the input itself scrolls.
+        scrollEnabled={false}
         {...inputProps}
         style={[
           fieldStyles.control,

@@ -1,4 +1,4 @@
-/** The part of AsyncStorage that the app uses. `setMany` must be atomic. */
+/** The part of AsyncStorage that the app uses. `setMany` must be atomic for up to 999 entries. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;

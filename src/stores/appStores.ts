@@ -27,7 +27,8 @@ export async function openAppStores(services: Services): Promise<AppStores> {
   const auth = createAuthStore(services);
   const [i18n] = await Promise.all([
     createI18n(preferences.getState().language),
-    auth.getState().restoreAccount(),
+    // An unreadable keychain or database leads to Sign-in, which keeps the stored data.
+    auth.getState().restoreAccount().catch(console.warn),
   ]);
 
   preferences.subscribe(({ language }, previous) => {

@@ -93,3 +93,17 @@ test('a render error is confined to its screen, which offers a way back', async 
     await screen.findByRole('heading', { name: 'Train' }),
   ).toBeOnTheScreen();
 });
+
+test('an unreadable keychain leads to Sign-in', async () => {
+  const { services } = createTestServices();
+  jest
+    .spyOn(services.tokenStore, 'loadToken')
+    .mockRejectedValue(new Error('Keystore is unavailable'));
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+
+  render(<App services={services} />);
+
+  expect(
+    await screen.findByRole('button', { name: 'Sign in' }),
+  ).toBeOnTheScreen();
+});

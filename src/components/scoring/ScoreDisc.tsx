@@ -13,19 +13,15 @@ interface Props {
   size: number;
 }
 
-/** One arrow's score in its ring's color. */
-export const ScoreDisc = memo(function ScoreDisc({
-  scoreKey,
-  size,
-}: Props): ReactElement {
+function Disc({ scoreKey, size }: Props): ReactElement {
   const styles = useStyles();
   if (!scoreKey) {
-    return <View style={[styles.disc, styles.empty, { width: size }]} />;
+    return <View style={[styles.disc, styles.empty]} />;
   }
   const paint = PAINTS[scoreKey.color];
   const Icon = scoreKey.labelKey && ICONS_BY_LABEL_KEY[scoreKey.labelKey];
   return (
-    <View style={[styles.disc, { width: size, backgroundColor: paint.fill }]}>
+    <View style={[styles.disc, { backgroundColor: paint.fill }]}>
       {Icon ? (
         <Icon size={size * 0.55} strokeWidth={3} color={paint.text} />
       ) : (
@@ -38,12 +34,21 @@ export const ScoreDisc = memo(function ScoreDisc({
       )}
     </View>
   );
+}
+
+/** One arrow's score in its ring's color. */
+export const ScoreDisc = memo(function ScoreDisc(props: Props): ReactElement {
+  // Yoga applies aspectRatio before maxWidth, so one view with both becomes an oval in a narrow slot.
+  return (
+    <View style={{ width: props.size, maxWidth: '100%' }}>
+      <Disc {...props} />
+    </View>
+  );
 });
 
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     disc: {
-      maxWidth: '100%',
       aspectRatio: 1,
       alignItems: 'center',
       justifyContent: 'center',
