@@ -22,6 +22,7 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={2}
+      lineBreakStrategyIOS="hangul-word"
       {...textProps}
       style={[styles.base, styles[variant], { color: colors[tone] }, style]}
     />

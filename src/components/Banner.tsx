@@ -1,9 +1,10 @@
 import { Info, TriangleAlert, type LucideIcon } from '../icons';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createThemedStyles, RADII, useTheme } from '../theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, RADII, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { Row } from './Row';
 
 export interface LabeledAction {
   label: string;
@@ -31,10 +32,12 @@ export function Banner({
       role="alert"
       style={[styles.banner, tone !== 'muted' && { borderColor: color }]}
     >
-      <Icon size={18} color={color} />
-      <AppText variant="caption" style={styles.message}>
-        {message}
-      </AppText>
+      <Row style={styles.statement}>
+        <Icon size={18} color={color} />
+        <AppText variant="caption" style={styles.message}>
+          {message}
+        </AppText>
+      </Row>
       {action && <Button variant="plain" {...action} style={styles.action} />}
     </View>
   );
@@ -44,15 +47,23 @@ const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     banner: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       alignItems: 'center',
-      gap: 10,
+      columnGap: 10,
       paddingHorizontal: 12,
       borderRadius: RADII.control,
       borderWidth: 1,
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
-    message: { flex: 1, paddingVertical: 10 },
-    action: { maxWidth: '45%', paddingHorizontal: 0 },
+    // An action that would leave the message less than this width wraps below it.
+    statement: { flexGrow: 1, flexBasis: 190, gap: 10, paddingVertical: 10 },
+    message: { flex: 1 },
+    action: {
+      minWidth: MIN_TOUCH_SIZE,
+      marginLeft: 'auto',
+      marginVertical: -4,
+      paddingHorizontal: 0,
+    },
   }),
 );

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { SCREEN_PADDING } from '../theme';
 import { Chip } from './Chip';
-import { Field } from './Field';
+import { Field, FIELD_HEIGHT } from './Field';
 
 interface Props<Value> {
   label: string;
@@ -50,6 +51,7 @@ export function ChipGroup<Value extends string | number | boolean | null>({
           style={[
             layout === 'equal' && styles.equalChip,
             hasTwoColumns && styles.gridChip,
+            !isLabelHidden && styles.fieldChip,
           ]}
         />
       ))}
@@ -62,6 +64,7 @@ export function ChipGroup<Value extends string | number | boolean | null>({
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         style={styles.scroller}
+        contentContainerStyle={styles.scrollerContent}
       >
         {chips}
       </ScrollView>
@@ -77,6 +80,9 @@ const styles = StyleSheet.create({
   column: { flexDirection: 'column' },
   // Sharing only the spare width leaves a long word room beside short ones.
   equalChip: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4 },
+  fieldChip: { minHeight: FIELD_HEIGHT },
   gridChip: { flexGrow: 1, flexBasis: '40%' },
-  scroller: { flexGrow: 0, flexShrink: 0 },
+  // Extends under the Screen's padding, so that chips scroll to the display's edge.
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_PADDING },
+  scrollerContent: { paddingHorizontal: SCREEN_PADDING },
 });

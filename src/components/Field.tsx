@@ -3,6 +3,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles, RADII } from '../theme';
 import { AppText } from './AppText';
 
+export const FIELD_HEIGHT = 48;
+
 export interface FieldProps {
   label: string;
   hint?: string;
@@ -10,21 +12,30 @@ export interface FieldProps {
   style?: StyleProp<ViewStyle>;
 }
 
+interface Props extends FieldProps {
+  /** The control still gives the label to screen readers. */
+  isLabelHidden?: boolean;
+  children: ReactNode;
+}
+
 /** The label above a form control, and its hint or error below. */
 export function Field({
   label,
+  isLabelHidden,
   hint,
   error,
   style,
   children,
-}: FieldProps & { children: ReactNode }): ReactElement {
+}: Props): ReactElement {
   const styles = useFieldStyles();
   const note = error ?? hint;
   return (
     <View style={[styles.field, style]}>
-      <AppText variant="caption" tone="muted">
-        {label}
-      </AppText>
+      {!isLabelHidden && (
+        <AppText variant="caption" tone="muted">
+          {label}
+        </AppText>
+      )}
       {children}
       {note !== undefined && (
         <AppText
@@ -43,7 +54,7 @@ export const useFieldStyles = createThemedStyles(colors =>
   StyleSheet.create({
     field: { gap: 6 },
     control: {
-      minHeight: 48,
+      minHeight: FIELD_HEIGHT,
       paddingHorizontal: 12,
       borderRadius: RADII.control,
       borderWidth: 1,

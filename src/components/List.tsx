@@ -24,13 +24,15 @@ export function List<Item>({
   emptyState,
   ...listProps
 }: ListProps<Item>): ReactElement {
+  const isEmpty = !listProps.data?.length;
   return (
     <View style={styles.container}>
       <FlashList
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, isEmpty && styles.emptyContent]}
         ItemSeparatorComponent={ListSeparator}
         ListHeaderComponent={
           header ? <View style={styles.header}>{header}</View> : undefined
@@ -46,5 +48,6 @@ const styles = StyleSheet.create({
   // Extends under the Screen's padding, so that the scroll indicator is at the display's edge.
   container: { flex: 1, marginHorizontal: -SCREEN_PADDING },
   content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SCREEN_PADDING },
+  emptyContent: { flexGrow: 1 },
   header: { gap: 10, paddingBottom: 10 },
 });

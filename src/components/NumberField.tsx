@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useFormat } from '../hooks/useFormat';
 import { TextField, type TextFieldProps } from './TextField';
 
 export interface NumberFieldProps extends Omit<
@@ -20,11 +21,13 @@ export function NumberField({
   onChange,
   ...fieldProps
 }: NumberFieldProps): ReactElement {
+  const { formatNumber } = useFormat();
+  const decimalSeparator = formatNumber(0.5, 1).includes(',') ? ',' : '.';
   const [typedText, setTypedText] = useState('');
   // Keeps partial input such as "5." on screen while it still parses to `value`.
   const text = Object.is(parseNumber(typedText), value)
     ? typedText
-    : String(value ?? '');
+    : String(value ?? '').replace('.', decimalSeparator);
 
   function handleChangeText(nextText: string): void {
     setTypedText(nextText);

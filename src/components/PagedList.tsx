@@ -3,7 +3,12 @@ import type { ReactElement } from 'react';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { LoadingState } from './EmptyState';
 import { List, type ListProps } from './List';
-import { getVisibleData, QueryPlaceholder, StaleDataBanner } from './QueryView';
+import {
+  getVisibleData,
+  hasStaleData,
+  QueryPlaceholder,
+  StaleDataBanner,
+} from './QueryView';
 
 interface Props<Item> extends Omit<ListProps<Item>, 'data'> {
   query: UseInfiniteQueryResult<Item[]>;
@@ -32,10 +37,12 @@ export function PagedList<Item>({
     <List
       data={items ?? data ?? []}
       header={
-        <>
-          <StaleDataBanner query={query} />
-          {header}
-        </>
+        (header || hasStaleData(query)) && (
+          <>
+            <StaleDataBanner query={query} />
+            {header}
+          </>
+        )
       }
       emptyState={data ? emptyState : <QueryPlaceholder query={query} />}
       ListFooterComponent={

@@ -49,6 +49,10 @@ export function QueryPlaceholder({
   );
 }
 
+export function hasStaleData(query: QueryState<unknown>): boolean {
+  return query.error !== null && getVisibleData(query) !== undefined;
+}
+
 /** Tells the user that the data on screen could not be refreshed. */
 export function StaleDataBanner({
   query,
@@ -57,7 +61,7 @@ export function StaleDataBanner({
 }): ReactElement | null {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
-  if (!query.error || getVisibleData(query) === undefined) {
+  if (!hasStaleData(query)) {
     return null;
   }
   return isNetworkError(query.error) ? (

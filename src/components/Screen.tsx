@@ -81,6 +81,7 @@ export function Screen({
         {account && <StorageBanner database={account.database} />}
         {isScrollable ? (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, styles.scrollContent]}
           >
@@ -106,6 +107,7 @@ const useStyles = createThemedStyles(colors =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: 2,
+      paddingVertical: 5,
       paddingLeft: SCREEN_PADDING,
       paddingRight: 6,
     },

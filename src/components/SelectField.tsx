@@ -9,6 +9,7 @@ import { PickerSheet, type PickerOption } from './PickerSheet';
 import { Touchable } from './Touchable';
 
 interface Props<Value> extends FieldProps {
+  isLabelHidden?: boolean;
   options: PickerOption<Value>[];
   value: Value | undefined;
   onChange(value: Value): void;

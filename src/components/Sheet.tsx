@@ -80,6 +80,7 @@ export function Sheet({
           </View>
           {isScrollable ? (
             <ScrollView
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >

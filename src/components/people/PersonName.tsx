@@ -15,7 +15,7 @@ export function PersonName({ person, isLarge }: Props): ReactElement {
     <View style={styles.row}>
       <AppText
         variant={isLarge ? 'figure' : 'label'}
-        numberOfLines={isLarge ? 3 : 1}
+        numberOfLines={isLarge ? 3 : 2}
         style={styles.name}
       >
         {person.displayName}

@@ -15,6 +15,7 @@ interface Props {
   label: string;
   isChecked: boolean;
   onPress(): void;
+  /** Shown in both states. Without it, the box is empty until it is checked. */
   icon?: LucideIcon;
   checkedTone?: 'success' | 'error';
   /** Replaces the icon while unchecked. */
@@ -29,7 +30,7 @@ export function CheckButton({
   label,
   isChecked,
   onPress,
-  icon: Icon = Check,
+  icon: Icon,
   checkedTone = 'success',
   uncheckedContent,
   caption,
@@ -37,6 +38,7 @@ export function CheckButton({
 }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const CheckedIcon = Icon ?? Check;
   return (
     <Touchable
       role="checkbox"
@@ -55,9 +57,9 @@ export function CheckButton({
         </AppText>
       )}
       {isChecked ? (
-        <Icon size={22} strokeWidth={3} color={colors.background} />
+        <CheckedIcon size={22} strokeWidth={3} color={colors.background} />
       ) : (
-        (uncheckedContent ?? <Icon size={20} color={colors.muted} />)
+        (uncheckedContent ?? (Icon && <Icon size={20} color={colors.muted} />))
       )}
     </Touchable>
   );

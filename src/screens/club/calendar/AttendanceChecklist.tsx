@@ -1,9 +1,8 @@
-import { CloudUpload, X } from '../../../icons';
+import { Check, CloudUpload, X } from '../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { AttendanceStatus } from '../../../archery/club/attendance';
-import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -14,26 +13,30 @@ import {
   QueryPlaceholder,
 } from '../../../components/QueryView';
 import { SearchField } from '../../../components/SearchField';
+import { TitleBlock } from '../../../components/TitleBlock';
 import type {
   AttendanceMark,
   OccurrenceParams,
 } from '../../../contract/clubCalendar';
+import type { Club } from '../../../contract/clubs';
 import { useAttendance } from '../../../hooks/club/useAttendance';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { matchesSearch } from '../../../i18n/textSearch';
 import { CheckButton } from '../CheckButton';
 import { NoMembers } from '../NoMembers';
+import { useTeamHints } from '../useTeamHints';
 
 const COUNTED_STATUSES = ['present', 'absent', 'unmarked'] as const;
 
 interface RowProps {
   mark: AttendanceMark;
+  teamHint: string | undefined;
   onChange(status: AttendanceStatus): void;
 }
 
 /** Tapping the checked button clears the mark. */
-function AttendanceRow({ mark, onChange }: RowProps): ReactElement {
+function AttendanceRow({ mark, teamHint, onChange }: RowProps): ReactElement {
   const { t } = useTranslation();
   const name = mark.name ?? t('club.deletedMember');
 
@@ -43,9 +46,7 @@ function AttendanceRow({ mark, onChange }: RowProps): ReactElement {
 
   return (
     <Card style={styles.row}>
-      <AppText variant="label" numberOfLines={2} style={styles.name}>
-        {name}
-      </AppText>
+      <TitleBlock title={name} subtitle={teamHint} />
       <CheckButton
         icon={X}
         checkedTone="error"
@@ -54,6 +55,7 @@ function AttendanceRow({ mark, onChange }: RowProps): ReactElement {
         onPress={() => toggleStatus('absent')}
       />
       <CheckButton
+        icon={Check}
         label={t('club.attendance.markPresent', { name })}
         isChecked={mark.status === 'present'}
         onPress={() => toggleStatus('present')}
@@ -63,17 +65,23 @@ function AttendanceRow({ mark, onChange }: RowProps): ReactElement {
 }
 
 interface Props {
+  club: Club;
   params: OccurrenceParams;
   teamId: string | null;
 }
 
-export function AttendanceChecklist({ params, teamId }: Props): ReactElement {
+export function AttendanceChecklist({
+  club,
+  params,
+  teamId,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const { rosterQuery, marksQuery, marks, setStatus } = useAttendance(
     params,
     teamId,
   );
+  const teamHints = useTeamHints(club);
   const refreshProps = usePullToRefresh(marksQuery.refetch);
   const [searchText, setSearchText] = useState('');
   if (!getVisibleData(rosterQuery)) {
@@ -111,6 +119,7 @@ export function AttendanceChecklist({ params, teamId }: Props): ReactElement {
         renderItem={({ item: mark }) => (
           <AttendanceRow
             mark={mark}
+            teamHint={teamHints.get(mark.memberId)}
             onChange={status => setStatus([mark], status)}
           />
         )}
@@ -138,6 +147,5 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     paddingRight: 8,
   },
-  name: { flex: 1 },
   footerButton: { marginBottom: 12 },
 });

@@ -11,6 +11,7 @@ import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { EmptyState } from '../../../components/EmptyState';
 import { List } from '../../../components/List';
+import { ListRow } from '../../../components/ListRow';
 import {
   getVisibleData,
   QueryPlaceholder,
@@ -67,6 +68,19 @@ export function CalendarScreen({
     );
   }
 
+  function renderEmptyState(): ReactElement {
+    if (!events) {
+      return <QueryPlaceholder query={query} />;
+    }
+    const title = t(`club.calendar.empty.${view}`);
+    // The month's grid leaves room for only one row.
+    return view === 'month' ? (
+      <ListRow icon={CalendarDays} title={title} />
+    ) : (
+      <EmptyState icon={CalendarDays} title={title} />
+    );
+  }
+
   return (
     <Screen
       title={t('club.calendar.title')}
@@ -113,16 +127,7 @@ export function CalendarScreen({
             />
           )
         }
-        emptyState={
-          events ? (
-            <EmptyState
-              icon={CalendarDays}
-              title={t(`club.calendar.empty.${view}`)}
-            />
-          ) : (
-            <QueryPlaceholder query={query} />
-          )
-        }
+        emptyState={renderEmptyState()}
         renderItem={({ item, index }) => (
           <>
             {view === 'list' && isFirstOfMonth(item.date, index) && (

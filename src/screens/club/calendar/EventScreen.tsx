@@ -99,7 +99,11 @@ export function EventScreen({
         <EmptyState icon={CalendarX} title={t('club.event.dateCanceled')} />
       )}
       {hasChecklist && (
-        <AttendanceChecklist params={params} teamId={event.teamId} />
+        <AttendanceChecklist
+          club={club}
+          params={params}
+          teamId={event.teamId}
+        />
       )}
       {!isStaff && !isCanceled && (
         <EventDetails club={club} occurrence={occurrence} />

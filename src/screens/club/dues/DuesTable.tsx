@@ -26,6 +26,7 @@ import { usePagedQuery } from '../../../hooks/useApiQuery';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { NoMembers } from '../NoMembers';
+import { useTeamHints } from '../useTeamHints';
 import { BalanceCard } from './BalanceCard';
 import { DuesTableHeader, DuesTableRow } from './DuesTableRows';
 
@@ -69,6 +70,7 @@ export function DuesTable({
     },
   });
   const changes = useDueChanges(club, query.dataUpdatedAt, range);
+  const teamHints = useTeamHints(club);
   const refreshProps = usePullToRefresh(() =>
     Promise.all([query.refetch(), refetchSummary()]),
   );
@@ -136,6 +138,7 @@ export function DuesTable({
           club={club}
           periods={periods}
           member={changes.applyPendingChanges(item)}
+          teamHint={teamHints.get(item.id)}
           changes={changes}
         />
       )}

@@ -126,8 +126,9 @@ function DueToggle({
 
 export function DuesTableRow({
   periods,
+  teamHint,
   ...memberProps
-}: TableProps & MemberProps): ReactElement {
+}: TableProps & MemberProps & { teamHint: string | undefined }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { club, member } = memberProps;
@@ -148,6 +149,7 @@ export function DuesTableRow({
         </AppText>
         <AppText variant="caption" tone="muted">
           {joinDetails(
+            teamHint,
             member.owedAmount > 0
               ? t('club.dues.amountOwed', {
                   amount: formatAmount(member.owedAmount),

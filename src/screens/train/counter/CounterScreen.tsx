@@ -8,6 +8,7 @@ import { Card } from '../../../components/Card';
 import { Columns } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Touchable } from '../../../components/Touchable';
+import { useScreenSize } from '../../../components/useScreenSize';
 import { useCounter } from '../../../hooks/train/useCounter';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { createThemedStyles, RADII } from '../../../theme';
@@ -20,6 +21,7 @@ export function CounterScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const counter = useCounter();
+  const { isShort } = useScreenSize();
   const isOnline = useIsOnline();
   // The total paints first, and the chart follows.
   const week = useDeferredValue(counter.week);
@@ -49,7 +51,7 @@ export function CounterScreen(): ReactElement {
                 key={count}
                 aria-label={t('counter.add', { count })}
                 onPress={() => counter.addArrows(count)}
-                style={styles.addButton}
+                style={[styles.addButton, isShort && styles.shortAddButton]}
               >
                 <AppText
                   variant="display"
@@ -73,7 +75,7 @@ export function CounterScreen(): ReactElement {
         <AppText
           variant="display"
           allowFontScaling={false}
-          style={styles.total}
+          style={[styles.total, isShort && styles.shortTotal]}
         >
           {counter.todayTotal}
         </AppText>
@@ -96,6 +98,8 @@ const useStyles = createThemedStyles(colors =>
       gap: 0,
     },
     total: { fontSize: 96 },
+    shortTotal: { fontSize: 72 },
+    shortAddButton: { height: 84 },
     addButton: {
       height: 112,
       alignItems: 'center',

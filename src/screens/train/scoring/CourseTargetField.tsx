@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Session } from '../../../archery/session';
 import { getRemainingStages } from '../../../archery/sessionProgress';
 import { SelectField } from '../../../components/SelectField';
+import { useScreenSize } from '../../../components/useScreenSize';
 import { getTargetLabel } from '../../../i18n/archeryLabels';
 
 interface Props {
@@ -18,6 +19,7 @@ export function CourseTargetField({
   onChange,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const { isShort } = useScreenSize();
   const options = getRemainingStages(session).map(remaining => ({
     value: remaining.stageIndex,
     label: getTargetLabel(t, remaining.stage),
@@ -28,6 +30,7 @@ export function CourseTargetField({
   return (
     <SelectField
       label={t('train.scoring.chooseTarget')}
+      isLabelHidden={isShort}
       options={options}
       value={stageIndex}
       onChange={onChange}

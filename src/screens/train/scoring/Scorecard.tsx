@@ -13,6 +13,7 @@ import { Button } from '../../../components/Button';
 import { PickerSheet } from '../../../components/PickerSheet';
 import { Columns } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
+import { useScreenSize } from '../../../components/useScreenSize';
 import { useStageSightMark } from '../../../hooks/analysis/useStageSightMark';
 import { useArrowEntry } from '../../../hooks/train/useArrowEntry';
 import { useFinishSession } from '../../../hooks/train/useFinishSession';
@@ -33,6 +34,7 @@ function getProgressLabel(
   t: TFunction,
   session: Session,
   openEnd: OpenEnd | null,
+  includesFaceSize: boolean,
 ): string {
   if (!openEnd) {
     return t('train.scoring.complete');
@@ -49,7 +51,8 @@ function getProgressLabel(
   return joinDetails(
     end.isSighter ? t('archery.sighters') : positionLabel,
     stage.distance !== null && getDistanceLabel(t, stage),
-    face.description.sizeCm !== null &&
+    includesFaceSize &&
+      face.description.sizeCm !== null &&
       t('archery.units.cm', { value: face.description.sizeCm }),
   );
 }
@@ -67,10 +70,13 @@ export function Scorecard({ session, group }: Props): ReactElement {
   const openEnd = getOpenEnd(session);
   const sightMark = useStageSightMark(session.bowSetupId, openEnd?.stage);
 
+  const { isNarrow } = useScreenSize();
+  const progressLabel = getProgressLabel(t, session, openEnd, !isNarrow);
+
   return (
     <Screen
       title={getSessionTitle(t, session)}
-      subtitle={joinDetails(getProgressLabel(t, session, openEnd), sightMark)}
+      subtitle={joinDetails(progressLabel, sightMark)}
       actions={
         <>
           <TimerButton />

@@ -4,25 +4,29 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
-import type { VoiceEntry } from '../../../hooks/train/useVoiceEntry';
 import { PAINTS, RADII } from '../../../theme';
 
-export function VoiceButton({ voice }: { voice: VoiceEntry }): ReactElement {
+interface Props {
+  isListening: boolean;
+  onPress(): void;
+}
+
+export function VoiceButton({ isListening, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  if (!voice.isListening) {
+  if (!isListening) {
     return (
       <IconButton
         variant="filled"
         icon={Mic}
         label={t('voice.start')}
-        onPress={voice.toggleListening}
+        onPress={onPress}
       />
     );
   }
   return (
     <Touchable
       aria-label={t('voice.stop')}
-      onPress={voice.toggleListening}
+      onPress={onPress}
       style={styles.listening}
     >
       <AudioLines size={22} color={PAINTS.red.text} />

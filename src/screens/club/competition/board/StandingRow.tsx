@@ -5,14 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { formatSlot } from '../../../../archery/competition/draw';
 import type { Standing } from '../../../../archery/competition/standings';
 import { AppText } from '../../../../components/AppText';
+import { UNKNOWN_VALUE } from '../../../../components/Figure';
 import { Touchable } from '../../../../components/Touchable';
 import type { Entry } from '../../../../contract/competitions';
 import { useAccount } from '../../../../hooks/useAccount';
 import { joinDetails } from '../../../../i18n/archeryLabels';
 import { getPersonName } from '../../../../i18n/competitionLabels';
 import { createThemedStyles, RADII } from '../../../../theme';
-
-const NO_RANK = '–';
 
 interface Props extends Standing<Entry> {
   competitionId: string;
@@ -50,7 +49,7 @@ export const StandingRow = memo(function StandingRow({
       >
         {isRankShared
           ? t('competition.board.sharedRank', { rank })
-          : (rank ?? NO_RANK)}
+          : (rank ?? UNKNOWN_VALUE)}
       </AppText>
       <View style={styles.archer}>
         <AppText variant="label" numberOfLines={2}>

@@ -6,13 +6,13 @@ import type { TFunction } from 'i18next';
 import { Flag } from '../../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { countRoundEnds } from '../../../../archery/competition/entry';
 import { getOpenEnd, type OpenEnd } from '../../../../archery/sessionProgress';
 import { AppText } from '../../../../components/AppText';
 import { IconButton } from '../../../../components/IconButton';
 import { TotalsBar } from '../../../../components/scoring/TotalsBar';
 import { Screen } from '../../../../components/Screen';
+import { useScreenSize } from '../../../../components/useScreenSize';
 import type { Competition } from '../../../../contract/competitions';
 import { useCardScoring } from '../../../../hooks/competition/useCardScoring';
 import {
@@ -30,9 +30,6 @@ import { EntryActions } from '../../../train/scoring/EntryActions';
 import { RejectionBanner } from '../RejectionBanner';
 import { MissingScreen, ScreenLoader } from '../ScreenLoader';
 import { TargetTabs } from './TargetTabs';
-
-/** In a shorter window the keypad needs the room, and the tabs show the total. */
-const MIN_HEIGHT_FOR_TOTALS = 740;
 
 interface ScorecardProps {
   target: LocalTarget;
@@ -81,7 +78,7 @@ function Scorecard({
 }: ScorecardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { height } = useWindowDimensions();
+  const { isShort } = useScreenSize();
   const { competition } = target;
   const { session, entry } = useCardScoring(competition, card);
   const openEnd = getOpenEnd(session);
@@ -121,9 +118,8 @@ function Scorecard({
     >
       <RejectionBanner competitionId={competition.id} />
       <TargetTabs target={target} session={session} onSelect={onSelect} />
-      {(!openEnd || height >= MIN_HEIGHT_FOR_TOTALS) && (
-        <TotalsBar session={session} />
-      )}
+      {/* On a short screen the keypad needs the room, and the tabs show the total. */}
+      {!(openEnd && isShort) && <TotalsBar session={session} />}
       {openEnd ? (
         <ArrowInput session={session} openEnd={openEnd} entry={entry} />
       ) : (

@@ -7,11 +7,10 @@ import { formatSlot } from '../../../../archery/competition/draw';
 import { AppText } from '../../../../components/AppText';
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
-import { Columns, Row } from '../../../../components/Row';
+import { Row } from '../../../../components/Row';
 import type { Competition, Entry } from '../../../../contract/competitions';
 import { useAccount } from '../../../../hooks/useAccount';
 import { findStoredTarget } from '../../../../stores/competitionCardStore';
-import { createThemedStyles } from '../../../../theme';
 import { StatusBadge } from '../StatusBadge';
 
 function LiveCardShortcut({
@@ -22,24 +21,25 @@ function LiveCardShortcut({
   entry: Entry;
 }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const competitionId = competition.id;
   return (
-    <Card style={styles.card}>
+    <Card isHighlighted>
       <Row>
         <AppText variant="figure" numberOfLines={2} style={styles.name}>
           {competition.name}
         </AppText>
         <StatusBadge status={competition.status} />
       </Row>
-      <Columns>
+      <Row style={styles.actions}>
         <Button
+          style={styles.action}
           variant="secondary"
           label={t('competition.views.leaderboard')}
           onPress={() => navigation.navigate('Competition', { competitionId })}
         />
         <Button
+          style={styles.action}
           label={t('competition.card.own', {
             slot: formatSlot(entry.slotIndex),
           })}
@@ -50,7 +50,7 @@ function LiveCardShortcut({
             })
           }
         />
-      </Columns>
+      </Row>
     </Card>
   );
 }
@@ -86,9 +86,8 @@ export function LiveCardShortcuts(): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(colors =>
-  StyleSheet.create({
-    card: { borderWidth: 1, borderColor: colors.success },
-    name: { flex: 1 },
-  }),
-);
+const styles = StyleSheet.create({
+  name: { flex: 1 },
+  actions: { flexWrap: 'wrap' },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8 },
+});

@@ -56,7 +56,7 @@ function GuestForm({
       <FormTextField
         control={form.control}
         name="name"
-        label={t('competition.name')}
+        label={t('club.fields.name')}
         hint={t('competition.entries.guestHint')}
         autoCapitalize="words"
       />

@@ -1,7 +1,7 @@
 import { ArrowRight, ScrollText } from '../../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { isSameScore } from '../../../../archery/competition/card';
 import { faceByCode } from '../../../../archery/faces';
 import { getScoreKey } from '../../../../archery/scoring';
@@ -11,6 +11,7 @@ import { Card } from '../../../../components/Card';
 import { EmptyState } from '../../../../components/EmptyState';
 import { PagedList } from '../../../../components/PagedList';
 import { Row } from '../../../../components/Row';
+import { TitleBlock } from '../../../../components/TitleBlock';
 import { ScoreDisc } from '../../../../components/scoring/ScoreDisc';
 import {
   listRulings,
@@ -64,16 +65,13 @@ function RulingCard({ ruling }: { ruling: Ruling }): ReactElement {
   return (
     <Card testID="ruling" style={styles.card}>
       <Row>
-        <View style={styles.archer}>
-          <AppText variant="label">{getArcherLabel(t, ruling)}</AppText>
-          <AppText variant="caption" tone="muted">
-            {joinDetails(
-              ruling.matchNumber !== null &&
-                getMatchTitle(t, ruling.matchNumber),
-              getArrowLabel(t, ruling),
-            )}
-          </AppText>
-        </View>
+        <TitleBlock
+          title={getArcherLabel(t, ruling)}
+          subtitle={joinDetails(
+            ruling.matchNumber !== null && getMatchTitle(t, ruling.matchNumber),
+            getArrowLabel(t, ruling),
+          )}
+        />
         <RulingOutcome ruling={ruling} />
       </Row>
       <AppText>{ruling.reason}</AppText>
@@ -118,6 +116,5 @@ export function RulingLog({
 
 const styles = StyleSheet.create({
   card: { gap: 6 },
-  archer: { flex: 1, gap: 1 },
   change: { gap: 4 },
 });

@@ -2,7 +2,7 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { Pencil, Plus, SearchX, Trash2 } from '../../../../icons';
+import { Pencil, SearchX, Trash2 } from '../../../../icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BowSetup } from '../../../../archery/equipment';
@@ -61,7 +61,6 @@ function BowSetupDetail({ setup }: { setup: BowSetup }): ReactElement {
       }
       footer={
         <Button
-          icon={Plus}
           label={t('equipment.marks.add')}
           onPress={() => setEditor({ mark: null })}
         />

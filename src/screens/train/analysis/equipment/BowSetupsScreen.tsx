@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { BowArrow, Plus } from '../../../../icons';
+import { BowArrow } from '../../../../icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../../components/Banner';
@@ -23,7 +23,6 @@ export function BowSetupsScreen(): ReactElement {
       footer={
         setups.length < maximum ? (
           <Button
-            icon={Plus}
             label={t('equipment.add')}
             onPress={() =>
               navigation.navigate('EditBowSetup', { setupId: null })
