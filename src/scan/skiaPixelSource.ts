@@ -30,15 +30,10 @@ function drawBitmap(image: SkImage, size: Size): Bitmap {
   const surface = Skia.Surface.Make(size.width, size.height);
   if (!surface)
     throw new Error(`Cannot allocate a ${size.width} x ${size.height} surface`);
-  surface
-    .getCanvas()
-    .drawImageRectOptions(
-      image,
-      Skia.XYWHRect(0, 0, image.width(), image.height()),
-      Skia.XYWHRect(0, 0, size.width, size.height),
-      FilterMode.Linear,
-      MipmapMode.Linear,
-    );
+  const canvas = surface.getCanvas();
+  // drawImageRectOptions ignores mipmaps, so a thumbnail would skip most pixels.
+  canvas.scale(size.width / image.width(), size.height / image.height());
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
   const snapshot = surface.makeImageSnapshot();
   const data = snapshot.readPixels(0, 0, { ...size, ...PIXEL_FORMAT });
   snapshot.dispose();
