@@ -8,7 +8,7 @@ from pathlib import Path
 from renderer.arrows import Arrow, Viewpoint, sample_arrow_style
 from renderer.faces import DESIGNS, sample_sheet
 from renderer.photos import Framing, compute_homography, render_photo, transform_point
-from renderer.sampling import Color, Sampler
+from renderer.sampling import Sampler
 from renderer.scene import Scene
 from shards import encode_image
 
@@ -27,7 +27,6 @@ class TestPhoto:
     design_name: str
     nominal_size: float
     arrows: dict[complex, int]
-    shaft_color: Color = (28, 28, 30)
 
 
 PHOTOS = (
@@ -56,8 +55,7 @@ PHOTOS = (
         "wa_field60",
         "wa_field",
         600,
-        {8 - 10j: 6, -20 + 42j: 5, -70 - 60j: 4},
-        (170, 170, 175),
+        {8 - 10j: 6, -20 + 42j: 5, 15 - 44j: 5},
     ),
 )
 
@@ -68,7 +66,7 @@ def write_photo(photo: TestPhoto, seed: int, output_directory: Path) -> dict[str
     sheet = replace(sheet, unit=photo.nominal_size / 10, rotation=1)
     # Plain, parallel shafts: the tests check the pipeline, and accuracy is measured elsewhere.
     style = replace(
-        sample_arrow_style(sampler), color=photo.shaft_color, gloss=0.4, radius=2.75, label_length=0
+        sample_arrow_style(sampler), color=(28, 28, 30), gloss=0.4, radius=2.75, label_length=0
     )
     shafts = [
         Arrow(tip, 0j, style.length, sampler.sample_direction(), style) for tip in photo.arrows

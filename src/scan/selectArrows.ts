@@ -1,7 +1,7 @@
 import type { Tip } from './detectTips';
 
 /** A tip this confident is an arrow, even beyond the expected count. */
-const CERTAIN_CONFIDENCE = 0.85;
+const CERTAIN_CONFIDENCE = 0.6;
 /** The least confidence of an arrow when no count is expected. */
 const LIKELY_CONFIDENCE = 0.5;
 /** The least confidence of an arrow that makes up the expected count. */

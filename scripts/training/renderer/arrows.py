@@ -87,7 +87,7 @@ def sample_arrow_style(sampler: Sampler) -> ArrowStyle:
     hen_color = sampler.choice(trim_colors)
     return ArrowStyle(
         radius=sampler.triangular(2, 4.8, 2.9),
-        color=sampler.choices([carbon, aluminum, anodized, wood], [68, 12, 14, 6])[0],
+        color=sampler.choices([carbon, aluminum, anodized, wood], [58, 20, 15, 7])[0],
         gloss=sampler.uniform(0.15, 1.25),
         highlight=sampler.choice([0, 15, 40, 120]) * sampler.random(),
         label_color=sampler.choice([sampler.sample_gray(150, 250)] * 2 + trim_colors[:1]),

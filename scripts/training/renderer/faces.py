@@ -128,6 +128,9 @@ def draw_sheet(canvas: Canvas, sheet: Sheet, sampler: Sampler) -> None:
         for offset in (arm, arm * 1j):
             color = sheet.inks["navy" if is_bold else "black"]
             canvas.draw_path([center - offset, center + offset], color, 3 if is_bold else 0.5)
+    for _ in range(sampler.choice([0, 0, 8])):
+        offset = sampler.sample_direction() * (sheet.half_size.real - sampler.uniform(15, 50))
+        draw_pin(canvas, sheet.center + offset, sampler)
 
 
 def draw_pin(canvas: Canvas, point: complex, sampler: Sampler) -> None:
@@ -152,5 +155,3 @@ def draw_corner_details(canvas: Canvas, sheet: Sheet, sampler: Sampler) -> None:
                 text, corner - 20 + sampler.sample_offset(10), sampler.uniform(4, 18), color
             )
         draw_pin(canvas, corner + sampler.sample_offset(8), sampler)
-    for _ in range(sampler.choice([0, 0, 8])):
-        draw_pin(canvas, sheet.center + sampler.sample_direction() * inset.real, sampler)
