@@ -7,10 +7,15 @@ import { createPool, createQueryBuilder } from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import { registerAccessControl } from './http/accessControl';
 import { createApp, type AppOptions } from './http/createApp';
+import { startProcessInterval } from './jobs/processInterval';
 import { runQueuedJobs, startJobWorker, type JobWorker } from './jobs/worker';
 import { DEFAULT_RATE_LIMITS, type RateLimits } from './limits';
 import { SERVER_MODULES } from './modules';
-import { startRevocationChecks } from './realtime/revokedSockets';
+import { registerHandshakeCheck } from './realtime/handshake';
+import {
+  disconnectRevokedSockets,
+  REVOCATION_CHECK_INTERVAL_MS,
+} from './realtime/revokedSockets';
 import { registerSocketHandlers } from './realtime/socketHandlers';
 import { createSocketServer } from './realtime/socketServer';
 import type { ServerModule } from './serverModule';
@@ -65,18 +70,21 @@ async function createContext(
 async function registerHandlers(
   app: FastifyInstance,
   context: ServerContext,
-  rateLimits: RateLimits,
+  options: ServerOptions,
 ): Promise<void> {
-  await registerAccessControl(app, context, rateLimits);
+  const rateLimits = { ...DEFAULT_RATE_LIMITS, ...options.rateLimits };
+  registerAccessControl(app, context, rateLimits);
   for (const serverModule of context.modules) {
     await app.register(async scope => {
       await serverModule.configureApp?.(scope, context);
       serverModule.routes?.forEach(route => route.register(scope, context));
     });
   }
+  registerHandshakeCheck(context, rateLimits, options.trustedProxies);
   registerSocketHandlers(context, rateLimits);
-  const revocationTimer = startRevocationChecks(context);
-  app.addHook('onClose', async () => clearInterval(revocationTimer));
+  startProcessInterval(app, REVOCATION_CHECK_INTERVAL_MS, () =>
+    disconnectRevokedSockets(context),
+  );
 }
 
 /** Migrates the database and builds the server. The caller starts `app.listen` and the job worker. */
@@ -98,10 +106,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     await migrateDatabase(pool);
     const context = await createContext(app, pool, options);
     await options.configureApp?.(app);
-    await registerHandlers(app, context, {
-      ...DEFAULT_RATE_LIMITS,
-      ...options.rateLimits,
-    });
+    await registerHandlers(app, context, options);
     await app.ready();
     return {
       app,

@@ -6,16 +6,22 @@ export const INPUT_LIMITS = {
   maxSocketMessageBytes: 16 * 1024,
 } as const;
 
-/** Counted by each process separately. */
+/** Counted by each process separately. An address is counted only without a valid session token. */
 export interface RateLimits {
   accountRequestsPerMinute: number;
-  /** Applies only to requests without a valid session token. */
   addressRequestsPerMinute: number;
-  socketEventsPerMinute: number;
+  accountHandshakesPerMinute: number;
+  addressHandshakesPerMinute: number;
+  accountEventsPerMinute: number;
 }
 
 export const DEFAULT_RATE_LIMITS: RateLimits = {
   accountRequestsPerMinute: 12_000,
   addressRequestsPerMinute: 30_000,
-  socketEventsPerMinute: 600,
+  accountHandshakesPerMinute: 120,
+  addressHandshakesPerMinute: 1200,
+  accountEventsPerMinute: 600,
 };
+
+/** In one process. A dead socket still counts until its ping times out. */
+export const MAX_ACCOUNT_SOCKET_COUNT = 50;

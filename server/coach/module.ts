@@ -1,8 +1,8 @@
 import { askCoach, listCoachReplies } from '../../src/contract/coach';
 import { requirePro } from '../auth/caller';
 import { getCaller } from '../http/accessControl';
-import { createRateLimitError } from '../http/apiError';
 import { bindRoute } from '../http/bindRoute';
+import { createRateLimit } from '../http/rateLimit';
 import type { ServerModule } from '../serverModule';
 import { listReplies, storeReplies } from './replies';
 
@@ -11,13 +11,10 @@ const MAX_REQUESTS_PER_MINUTE = 60;
 
 export const coachModule: ServerModule = {
   async configureApp(app) {
-    const enforceRateLimit = app.rateLimit({
-      max: MAX_REQUESTS_PER_MINUTE,
-      keyGenerator: request => getCaller(request).userId,
-      errorResponseBuilder: (_, { ttl }) =>
-        createRateLimitError(Math.ceil(ttl / 1000)),
-    });
-    app.addHook('preHandler', enforceRateLimit);
+    const countRequest = createRateLimit(MAX_REQUESTS_PER_MINUTE);
+    app.addHook('preHandler', request =>
+      countRequest(getCaller(request).userId),
+    );
   },
 
   routes: [

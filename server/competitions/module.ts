@@ -1,3 +1,4 @@
+import { startProcessInterval } from '../jobs/processInterval';
 import type { ServerModule } from '../serverModule';
 import { bracketRoutes } from './bracketRoutes';
 import { cardEvents, cardRoutes } from './cardRoutes';
@@ -5,7 +6,11 @@ import { competitionRoutes } from './competitionRoutes';
 import { entryRoutes } from './entryRoutes';
 import { matchRoutes } from './matchRoutes';
 import { publishCardsJob } from './publishCards';
-import { joinRoomEvent, startEvictionChecks } from './room';
+import {
+  evictFormerMembers,
+  EVICTION_INTERVAL_MS,
+  joinRoomEvent,
+} from './room';
 
 export const competitionsModule: ServerModule = {
   routes: [
@@ -18,7 +23,8 @@ export const competitionsModule: ServerModule = {
   socketEvents: [joinRoomEvent, ...cardEvents],
   jobs: [publishCardsJob],
   async configureApp(app, context) {
-    const evictionTimer = startEvictionChecks(context);
-    app.addHook('onClose', async () => clearInterval(evictionTimer));
+    startProcessInterval(app, EVICTION_INTERVAL_MS, () =>
+      evictFormerMembers(context),
+    );
   },
 };

@@ -1,10 +1,11 @@
+import { sql } from 'kysely';
 import { joinCompetitionEvent } from '../../src/contract/competitionEvents';
 import type { ServerContext } from '../context';
 import { bindSocketEvent } from '../realtime/bindSocketEvent';
 import { openScope } from './scope';
 
 const ROOM_PREFIX = 'competition:';
-const EVICTION_INTERVAL_MS = 15_000;
+export const EVICTION_INTERVAL_MS = 15_000;
 
 export function getCompetitionRoom(competitionId: string): string {
   return ROOM_PREFIX + competitionId;
@@ -29,41 +30,34 @@ export const joinRoomEvent = bindSocketEvent(
   },
 );
 
-async function evictFromRoom(
-  { db, io }: ServerContext,
-  room: string,
-  socketIds: string[],
-): Promise<void> {
-  const members = await db
-    .selectFrom('competitions')
-    .innerJoin('clubMembers', 'clubMembers.clubId', 'competitions.clubId')
-    .select('userId')
-    .where('competitions.id', '=', room.slice(ROOM_PREFIX.length))
-    .execute();
-  const memberUserIds = new Set(members.map(member => member.userId));
-  for (const socketId of socketIds) {
-    const socket = io.sockets.sockets.get(socketId);
-    if (socket && !memberUserIds.has(socket.data.userId)) {
-      await socket.leave(room);
-    }
-  }
-}
-
 /** Removes this process's sockets from the rooms of clubs that their users have left. */
-export async function evictFormerMembers(
-  context: ServerContext,
-): Promise<void> {
-  for (const [room, socketIds] of [...context.io.sockets.adapter.rooms]) {
-    if (room.startsWith(ROOM_PREFIX)) {
-      await evictFromRoom(context, room, [...socketIds]);
-    }
+export async function evictFormerMembers({
+  db,
+  io,
+}: ServerContext): Promise<void> {
+  const subscriptions = [...io.sockets.sockets.values()].flatMap(socket =>
+    [...socket.rooms]
+      .filter(room => room.startsWith(ROOM_PREFIX))
+      .map(room => ({ socket, room })),
+  );
+  if (subscriptions.length === 0) {
+    return;
   }
-}
-
-export function startEvictionChecks(context: ServerContext): NodeJS.Timeout {
-  return setInterval(() => {
-    evictFormerMembers(context).catch(error =>
-      context.log.warn({ err: error }, 'Competition room eviction failed'),
-    );
-  }, EVICTION_INTERVAL_MS);
+  const { rows } = await sql<{ socketId: string; competitionId: string }>`
+    select socket_id, competition_id
+    from unnest(
+      ${subscriptions.map(({ socket }) => socket.id)}::text[],
+      ${subscriptions.map(({ socket }) => socket.data.userId)}::uuid[],
+      ${subscriptions.map(({ room }) => room.slice(ROOM_PREFIX.length))}::uuid[]
+    ) as subscription (socket_id, user_id, competition_id)
+    where not exists (
+      select from competitions join club_members using (club_id)
+      where competitions.id = competition_id and club_members.user_id = subscription.user_id
+    )
+  `.execute(db);
+  for (const { socketId, competitionId } of rows) {
+    await io.sockets.sockets
+      .get(socketId)
+      ?.leave(getCompetitionRoom(competitionId));
+  }
 }

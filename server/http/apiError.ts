@@ -5,6 +5,7 @@ interface ApiErrorOptions {
   field?: string;
   /** Properties of the response body beside `error`. */
   extraBody?: Record<string, unknown>;
+  retryAfterSeconds?: number;
   cause?: unknown;
 }
 
@@ -13,17 +14,25 @@ export class ApiError extends Error {
   readonly status: number;
   readonly detail: ErrorDetail;
   readonly extraBody?: Record<string, unknown>;
+  readonly retryAfterSeconds?: number;
 
   constructor(
     status: number,
     key: string,
     message: string,
-    { values, field, extraBody, cause }: ApiErrorOptions = {},
+    {
+      values,
+      field,
+      extraBody,
+      retryAfterSeconds,
+      cause,
+    }: ApiErrorOptions = {},
   ) {
     super(message, { cause });
     this.status = status;
     this.detail = { key, values, field, message };
     this.extraBody = extraBody;
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 
   toResponseBody(): { error: ErrorDetail } {
@@ -66,6 +75,6 @@ export function createRateLimitError(retryAfterSeconds: number): ApiError {
     429,
     'errors.rateLimited',
     `Rate limit exceeded; retry in ${retryAfterSeconds} s`,
-    { values: { seconds: retryAfterSeconds } },
+    { values: { seconds: retryAfterSeconds }, retryAfterSeconds },
   );
 }

@@ -68,8 +68,12 @@ export function sendError(
   reply: FastifyReply,
 ): void {
   const apiError = reportError(error, request.log);
-  if (apiError.status === 503) {
-    reply.header('retry-after', UNAVAILABLE_RETRY_AFTER_SECONDS);
+  const retryAfterSeconds =
+    apiError.status === 503
+      ? UNAVAILABLE_RETRY_AFTER_SECONDS
+      : apiError.retryAfterSeconds;
+  if (retryAfterSeconds !== undefined) {
+    reply.header('retry-after', retryAfterSeconds);
   }
   reply
     .status(apiError.status)

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 
-const CHECK_INTERVAL_MS = 60_000;
+/** A revocation is broadcast at once, but a process that is reconnecting to PostgreSQL misses it. */
+export const REVOCATION_CHECK_INTERVAL_MS = 60_000;
 
 /** Disconnects this process's sockets whose token is revoked or whose account is suspended. */
 export async function disconnectRevokedSockets({
@@ -26,13 +27,4 @@ export async function disconnectRevokedSockets({
       socket.disconnect(true);
     }
   }
-}
-
-/** A revocation is broadcast at once, but a process that is reconnecting to PostgreSQL misses it. */
-export function startRevocationChecks(context: ServerContext): NodeJS.Timeout {
-  return setInterval(() => {
-    disconnectRevokedSockets(context).catch(error =>
-      context.log.warn({ err: error }, 'Socket revocation check failed'),
-    );
-  }, CHECK_INTERVAL_MS);
 }

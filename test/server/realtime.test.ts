@@ -31,7 +31,7 @@ const echoModule = {
 const log = { level: 'silent' } as const;
 const server = setUpTestServer({
   modules: [...SERVER_MODULES, echoModule],
-  rateLimits: { socketEventsPerMinute: 2 },
+  rateLimits: { accountEventsPerMinute: 2 },
   log,
 });
 let archer: AccountClient;
@@ -87,6 +87,18 @@ describe('an event', () => {
     expect(await socket.emitWithAck('echo', { text: 'X' })).toMatchObject({
       error: { key: 'errors.rateLimited' },
     });
+  });
+
+  test("counts against the limit of the account's other sockets", async () => {
+    const firstSocket = await server.connectSocket(archer.token);
+    const secondSocket = await server.connectSocket(archer.token);
+    await firstSocket.emit('echo').emitWithAck('echo');
+
+    expect(await secondSocket.emitWithAck('echo', { text: 'X' })).toMatchObject(
+      {
+        error: { key: 'errors.rateLimited' },
+      },
+    );
   });
 
   test('checks the token again', async () => {
