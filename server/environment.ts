@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
 /** A comma-separated environment variable. */
@@ -5,6 +6,21 @@ export const listVariableSchema = z
   .string()
   .transform(text => text.split(',').map(item => item.trim()))
   .pipe(z.array(z.string().min(1)));
+
+/** An environment variable that holds the path of a file. */
+export function createFileVariableSchema<Value>(
+  description: string,
+  parseFile: (content: Buffer) => Value,
+): z.ZodType<Value, string> {
+  return z.string().transform((filePath, context) => {
+    try {
+      return parseFile(readFileSync(filePath));
+    } catch {
+      context.addIssue(`must be the path of a readable ${description}`);
+      return z.NEVER;
+    }
+  });
+}
 
 /** Validates environment variables; an empty one counts as unset. The error names variables, never values. */
 export function parseEnvironment<Schema extends z.ZodType>(

@@ -1,4 +1,3 @@
-import { accountsModule } from './accounts/module';
 import { authModule } from './auth/module';
 import { billingModule } from './billing/module';
 import { clubsModule } from './clubs/module';
@@ -31,7 +30,6 @@ export const SERVER_MODULES: readonly ServerModule[] = [
   feedModule,
   profilesModule,
   moderationModule,
-  accountsModule,
   clubsModule,
   competitionsModule,
 ];

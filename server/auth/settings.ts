@@ -1,26 +1,23 @@
 import { createPrivateKey } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import { createRemoteJWKSet } from 'jose';
 import { z } from 'zod';
-import { listVariableSchema, parseOptionalEnvironment } from '../environment';
+import {
+  createFileVariableSchema,
+  listVariableSchema,
+  parseOptionalEnvironment,
+} from '../environment';
 import { APPLE_KEY_SET_URL, createAppleProvider } from './appleProvider';
 import { createGoogleProvider, GOOGLE_KEY_SET_URL } from './googleProvider';
 import type { IdentityProviders } from './identityProviders';
-
-const privateKeyFileSchema = z.string().transform((filePath, context) => {
-  try {
-    return createPrivateKey(readFileSync(filePath));
-  } catch {
-    context.addIssue('must be the path of a readable PEM private key');
-    return z.NEVER;
-  }
-});
 
 const appleSchema = z.object({
   APPLE_CLIENT_ID: z.string(),
   APPLE_TEAM_ID: z.string(),
   APPLE_KEY_ID: z.string(),
-  APPLE_PRIVATE_KEY_FILE: privateKeyFileSchema,
+  APPLE_PRIVATE_KEY_FILE: createFileVariableSchema(
+    'PEM private key',
+    createPrivateKey,
+  ),
 });
 
 const appleWebSchema = z.object({

@@ -1,9 +1,11 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import { createRemoteJWKSet } from 'jose';
 import { z } from 'zod';
 import { GOOGLE_KEY_SET_URL } from '../auth/googleProvider';
-import { parseOptionalEnvironment } from '../environment';
+import {
+  createFileVariableSchema,
+  parseOptionalEnvironment,
+} from '../environment';
 import { createAppStore } from './appStore';
 import { createPlayStore } from './playStore';
 import type { AppStore, PlayStore } from './stores';
@@ -15,20 +17,6 @@ const PLAY_APPLICATION_URL = `https://androidpublisher.googleapis.com/androidpub
 export interface BillingOptions {
   appStore?: AppStore;
   play?: PlayStore;
-}
-
-function createFileVariableSchema<Value>(
-  description: string,
-  parseFile: (content: Buffer) => Value,
-): z.ZodType<Value, string> {
-  return z.string().transform((filePath, context) => {
-    try {
-      return parseFile(readFileSync(filePath));
-    } catch {
-      context.addIssue(`must be the path of a readable ${description}`);
-      return z.NEVER;
-    }
-  });
 }
 
 const serviceAccountSchema = z

@@ -67,8 +67,7 @@ export async function addTaps(
   const uncountedIds = new Set(insertedRows.map(row => row.id));
   const countsByDate = new Map<string, number>();
   for (const { id, date, arrowCount } of taps) {
-    // PostgreSQL returns ids in lower case.
-    if (uncountedIds.delete(id.toLowerCase())) {
+    if (uncountedIds.delete(id)) {
       countsByDate.set(date, (countsByDate.get(date) ?? 0) + arrowCount);
     }
   }

@@ -1,7 +1,7 @@
 import { syncCounter } from '../../src/contract/counter';
-import { createUnauthorizedError } from '../http/apiError';
 import { bindRoute } from '../http/bindRoute';
 import type { ServerModule } from '../serverModule';
+import { lockUser } from '../users/lockUser';
 import { addTaps, listChangedDays, restoreDays } from './counterDays';
 
 export const counterModule: ServerModule = {
@@ -14,12 +14,7 @@ export const counterModule: ServerModule = {
       }
       return db.transaction().execute(async transaction => {
         // The lock makes an account's change numbers follow commit order, so no cursor skips a day.
-        await transaction
-          .selectFrom('users')
-          .select('id')
-          .where('id', '=', userId)
-          .forNoKeyUpdate()
-          .executeTakeFirstOrThrow(() => createUnauthorizedError());
+        await lockUser(transaction, userId);
         await restoreDays(transaction, userId, restoredDays);
         await addTaps(transaction, userId, taps);
         return listChangedDays(transaction, userId, cursor, dates);

@@ -7,6 +7,7 @@ import {
 import { EQUIPMENT_LIMITS } from '../../src/contract/equipment';
 import type { Database, DatabaseTransaction } from '../database/tables';
 import { ApiError, createNotFoundError } from '../http/apiError';
+import { lockUser } from '../users/lockUser';
 
 export async function listSetups(
   db: Database,
@@ -38,12 +39,7 @@ export async function saveSetup(
   details: BowSetupDetails,
 ): Promise<void> {
   // The lock keeps concurrent inserts from passing the limit together.
-  await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .execute();
+  await lockUser(transaction, userId);
   await transaction
     .insertInto('bowSetups')
     .values({ ...details, userId, id })

@@ -7,7 +7,7 @@ import {
 import type { Database, DatabaseTransaction } from '../database/tables';
 import { ApiError } from '../http/apiError';
 import { requireAcceptedTerms } from '../moderation/terms';
-import { lockUser } from '../profiles/people';
+import { lockUser } from '../users/lockUser';
 import { claimAttachment } from './attachments';
 import { findOwnContent, type ContentKind } from './ownContent';
 import { requireVisiblePost } from './visibleContent';

@@ -1,7 +1,7 @@
 import type { RawBuilder } from 'kysely';
 import type { Person } from '../../src/contract/people';
 import type { ServerContext } from '../context';
-import type { Database, DatabaseTransaction } from '../database/tables';
+import type { Database } from '../database/tables';
 import { createNotFoundError } from '../http/apiError';
 import { signMediaUrl } from '../media/signedUrls';
 import type { UserRow } from '../users/tables';
@@ -92,17 +92,4 @@ export function requireVisibleAccount(
   userId: string,
 ): Promise<UserRow> {
   return requireUser(db, userId, canSeeAccount(viewerId));
-}
-
-/** Serializes the user's transactions that check before they write. */
-export async function lockUser(
-  transaction: DatabaseTransaction,
-  userId: string,
-): Promise<void> {
-  await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .execute();
 }

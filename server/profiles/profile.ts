@@ -3,9 +3,10 @@ import type { ServerContext } from '../context';
 import type { DatabaseTransaction } from '../database/tables';
 import { selectVisibleStories } from '../feed/visibleContent';
 import { attachMedia, deleteMedia } from '../media/mediaRows';
+import { lockUser } from '../users/lockUser';
 import type { UserRow } from '../users/tables';
 import { countFollowers, countFollowing, getRelationship } from './follows';
-import { loadPerson, lockUser, requireVisiblePerson } from './people';
+import { loadPerson, requireVisiblePerson } from './people';
 import { loadSessionPage } from './sharedSessions';
 
 const RECENT_SESSION_COUNT = 3;

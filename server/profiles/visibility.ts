@@ -30,38 +30,23 @@ export function isBlockedEitherWay(
 }
 
 /** Whether the viewer may see the name, comments and reactions of the joined `users` row. */
-export function canSeePerson(
-  viewerId: string,
-  usersAlias = 'users',
-): RawBuilder<boolean> {
+export function canSeePerson(viewerId: string): RawBuilder<boolean> {
   return sql<boolean>`(
-    ${sql.ref(`${usersAlias}.suspendedAt`)} is null
-    and not ${isBlockedEitherWay(viewerId, `${usersAlias}.id`)}
+    users.suspended_at is null and not ${isBlockedEitherWay(viewerId, 'users.id')}
   )`;
 }
 
 /** Whether the viewer may see the profile, posts, stories, scores and ranking of the joined `users` row. */
-export function canSeeAccount(
-  viewerId: string,
-  usersAlias = 'users',
-): RawBuilder<boolean> {
+export function canSeeAccount(viewerId: string): RawBuilder<boolean> {
   return sql<boolean>`(
-    ${canSeePerson(viewerId, usersAlias)}
-    and (
-      not ${sql.ref(`${usersAlias}.isPrivate`)}
-      or ${sql.ref(`${usersAlias}.id`)} in ${selectFollowedIds(viewerId)}
-    )
+    ${canSeePerson(viewerId)}
+    and (not users.is_private or users.id in ${selectFollowedIds(viewerId)})
   )`;
 }
 
-/** Whether the joined `users` row appears in the viewer's search results and public rankings. */
-export function isListedAccount(
-  viewerId: string,
-  usersAlias = 'users',
-): RawBuilder<boolean> {
+/** Whether the joined `users` row appears in the viewer's search results. */
+export function isListedAccount(viewerId: string): RawBuilder<boolean> {
   return sql<boolean>`(
-    ${sql.ref(`${usersAlias}.isProfileComplete`)}
-    and not ${sql.ref(`${usersAlias}.isPrivate`)}
-    and ${canSeePerson(viewerId, usersAlias)}
+    users.is_profile_complete and not users.is_private and ${canSeePerson(viewerId)}
   )`;
 }

@@ -1,4 +1,4 @@
-import { roundByCode, ROUNDS } from '../../src/archery/rounds';
+import { listEventRoundCodes, roundByCode } from '../../src/archery/rounds';
 import { BOW_TYPES } from '../../src/archery/session';
 import { definePreparedQuery } from '../database/preparedQuery';
 import type { DatabaseTransaction } from '../database/tables';
@@ -45,13 +45,10 @@ export async function updateRankingEntries(
       : [],
   );
   for (const eventCode of new Set(eventCodes)) {
-    const roundCodes = ROUNDS.filter(
-      round => round.eventCode === eventCode,
-    ).map(round => round.code);
     await replaceEntries(transaction, [
       userId,
       eventCode,
-      roundCodes,
+      listEventRoundCodes(eventCode),
       BOW_TYPES,
     ]);
   }

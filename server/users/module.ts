@@ -1,3 +1,4 @@
+import { deleteAccount } from '../../src/contract/accountDeletion';
 import {
   getCurrentUser,
   updateProfile,
@@ -7,6 +8,7 @@ import type { ServerContext } from '../context';
 import { createUnauthorizedError } from '../http/apiError';
 import { bindRoute } from '../http/bindRoute';
 import type { ServerModule } from '../serverModule';
+import { deleteUser } from './deleteUser';
 import { convertUserRow, getProfileColumns } from './profile';
 
 async function getUser(
@@ -42,6 +44,11 @@ export const usersModule: ServerModule = {
           .execute();
       });
       return getUser(context, caller.userId);
+    }),
+
+    bindRoute(deleteAccount, async ({ caller }, context) => {
+      await deleteUser(context, caller.userId);
+      return {};
     }),
   ],
 };

@@ -34,6 +34,13 @@ export function roundByCode(code: string): Round {
   return round;
 }
 
+/** The codes of the rounds that are ranked together under `eventCode`. */
+export function listEventRoundCodes(eventCode: string): string[] {
+  return ROUNDS.filter(round => round.eventCode === eventCode).map(
+    round => round.code,
+  );
+}
+
 export function maxScore(round: Round): number {
   return getPlannedMaxTotal(round.stages);
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { roundByCode, ROUNDS } from '../../../src/archery/rounds';
+import { listEventRoundCodes, roundByCode } from '../../../src/archery/rounds';
 import {
   createAssignment,
   deleteAssignment,
@@ -19,13 +19,6 @@ import { addStatuses, selectAssignments } from './assignmentProgress';
 
 const PAGE_SIZE = 15;
 const cursorSchema = z.tuple([timestampSchema, idSchema]);
-
-function listEventRoundCodes(roundCode: string): string[] {
-  const { eventCode } = roundByCode(roundCode);
-  return ROUNDS.filter(round => round.eventCode === eventCode).map(
-    round => round.code,
-  );
-}
 
 export const assignmentRoutes = [
   bindClubRoute(listAssignments, CLUB_ROLES, async (scope, { query }) => {
@@ -67,7 +60,7 @@ export const assignmentRoutes = [
         clubId: club.id,
         coachMemberId: scope.memberId,
         countedRoundCodes: body.roundCode
-          ? listEventRoundCodes(body.roundCode)
+          ? listEventRoundCodes(roundByCode(body.roundCode).eventCode)
           : [],
         startDate: getLocalDate(body.startsAt, club.timeZone),
       })
