@@ -37,9 +37,10 @@ export async function readUserClubs(
           .whereRef('clubTeams.clubId', '=', 'clubs.id')
           .orderBy('clubTeams.searchName'),
       ).as('teams'),
-      sql<number>`(select count(*) from club_join_requests where club_id = clubs.id)`.as(
-        'requestCount',
-      ),
+      sql<number>`(
+        select count(*) from club_join_requests as request join users on users.id = request.user_id
+        where request.club_id = clubs.id and suspended_at is null
+      )`.as('requestCount'),
     ])
     .where('member.userId', '=', userId)
     .orderBy('member.joinedAt')

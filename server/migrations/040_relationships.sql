@@ -18,7 +18,8 @@ create table blocks (
 );
 create index on blocks (blocked_id, blocker_id);
 
--- Maintained by a trigger, because an account deletion removes follows by cascade.
+-- Counts the followers who are not suspended. Triggers maintain it, because an account
+-- deletion removes follows by cascade.
 create table follower_counts (
   user_id uuid primary key references users on delete cascade,
   follower_count integer not null
@@ -26,6 +27,11 @@ create table follower_counts (
 
 create function update_follower_count() returns trigger language plpgsql as $$
 begin
+  if exists (
+    select from users where id = coalesce(new.follower_id, old.follower_id) and suspended_at is not null
+  ) then
+    return null;
+  end if;
   if old.is_approved then
     update follower_counts set follower_count = follower_count - 1 where user_id = old.followee_id;
   end if;
@@ -38,3 +44,16 @@ end $$;
 
 create trigger update_follower_count after insert or update or delete on follows
 for each row execute function update_follower_count();
+
+create function apply_suspension_to_follower_counts() returns trigger language plpgsql as $$
+begin
+  insert into follower_counts
+  select followee_id, case when new.suspended_at is null then 1 else -1 end
+  from follows where follower_id = new.id and is_approved
+  on conflict (user_id) do update set follower_count = follower_counts.follower_count + excluded.follower_count;
+  return null;
+end $$;
+
+create trigger apply_suspension_to_follower_counts after update of suspended_at on users
+for each row when ((old.suspended_at is null) <> (new.suspended_at is null))
+execute function apply_suspension_to_follower_counts();

@@ -3,6 +3,8 @@ create table terms_acceptances (
   accepted_at timestamptz not null
 );
 
+create index on users (id) where suspended_at is not null;
+
 -- A report outlives its reporter and its target, but not the reported account.
 create table reports (
   id bigint generated always as identity primary key,

@@ -7,6 +7,7 @@ import { getMediaPath } from '../media/mediaFiles';
 import { defineOperatorCommand } from '../operator/operatorCommand';
 import { replaceProfilePhoto } from '../profiles/profile';
 import { getUserRoom } from '../realtime/rooms';
+import { deleteUser } from '../users/deleteUser';
 import { findEvidence } from './reports';
 import type { ReportRow } from './tables';
 
@@ -139,6 +140,25 @@ export const moderationCommands = [
     async run({ userId }, { db }) {
       await setSuspension(db, userId, null);
       return `Restored account ${userId}`;
+    },
+  }),
+
+  defineOperatorCommand({
+    name: 'delete-account',
+    summary:
+      'Permanently delete a suspended account, whose owner cannot sign in to do so',
+    parameters: z.object({ userId: idSchema }),
+    async run({ userId }, context) {
+      await context.db
+        .selectFrom('users')
+        .select('id')
+        .where('id', '=', userId)
+        .where('suspendedAt', 'is not', null)
+        .executeTakeFirstOrThrow(
+          () => new Error(`No suspended account has id ${userId}`),
+        );
+      await deleteUser(context, userId);
+      return `Deleted account ${userId}`;
     },
   }),
 ];

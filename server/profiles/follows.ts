@@ -17,15 +17,21 @@ import { requireVisibleAccount, requireVisiblePerson } from './people';
 import { loadPersonPage } from './personPage';
 import { canSeeAccount, canSeePerson } from './visibility';
 
+/** Suspended accounts are left out, as they are in the list. */
 export async function countFollowing(
   db: Database,
   userId: string,
 ): Promise<number> {
+  const suspendedIds = db
+    .selectFrom('users')
+    .select('id')
+    .where('suspendedAt', 'is not', null);
   const { count } = await db
     .selectFrom('follows')
     .select(({ fn }) => fn.countAll<number>().as('count'))
     .where('followerId', '=', userId)
     .where('isApproved', '=', true)
+    .where('followeeId', 'not in', suspendedIds)
     .executeTakeFirstOrThrow();
   return count;
 }
@@ -77,6 +83,28 @@ export async function getRelationship(
   return follow.isApproved ? 'following' : 'requested';
 }
 
+/** Open requests count too, because an approval does not check the limit. */
+async function requireFollowQuota(
+  db: Database,
+  followerId: string,
+  followeeId: string,
+): Promise<void> {
+  const { otherFollowCount } = await db
+    .selectFrom('follows')
+    .select(({ fn }) => fn.countAll<number>().as('otherFollowCount'))
+    .where('followerId', '=', followerId)
+    .where('followeeId', '<>', followeeId)
+    .executeTakeFirstOrThrow();
+  if (otherFollowCount >= MAX_FOLLOWING_COUNT) {
+    throw new ApiError(
+      422,
+      'profile.errors.tooManyFollows',
+      `Exceeds ${MAX_FOLLOWING_COUNT} follows and follow requests`,
+      { values: { maximum: MAX_FOLLOWING_COUNT } },
+    );
+  }
+}
+
 export async function insertFollow(
   db: Database,
   followerId: string,
@@ -87,16 +115,7 @@ export async function insertFollow(
     throw createInvalidRequestError('params.id', "must not be the caller's id");
   }
   const { isPrivate } = await requireVisiblePerson(db, followerId, followeeId);
-  if ((await countFollowing(db, followerId)) >= MAX_FOLLOWING_COUNT) {
-    throw new ApiError(
-      422,
-      'profile.errors.tooManyFollows',
-      `Exceeds ${MAX_FOLLOWING_COUNT} followed accounts`,
-      {
-        values: { maximum: MAX_FOLLOWING_COUNT },
-      },
-    );
-  }
+  await requireFollowQuota(db, followerId, followeeId);
   const isApproved = !isPrivate;
   await db
     .insertInto('follows')

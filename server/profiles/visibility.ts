@@ -36,6 +36,17 @@ export function canSeePerson(viewerId: string): RawBuilder<boolean> {
   )`;
 }
 
+/** The negation of `canSeePerson`, for a query that does not join `users`. A null column gives false. */
+export function isHiddenPerson(
+  viewerId: string,
+  userIdColumn: string,
+): RawBuilder<boolean> {
+  return sql<boolean>`coalesce(
+    (select not ${canSeePerson(viewerId)} from users where users.id = ${sql.ref(userIdColumn)}),
+    false
+  )`;
+}
+
 /** Whether the viewer may see the profile, posts, stories, scores and ranking of the joined `users` row. */
 export function canSeeAccount(viewerId: string): RawBuilder<boolean> {
   return sql<boolean>`(

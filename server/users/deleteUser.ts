@@ -17,6 +17,12 @@ export async function deleteUser(
     for (const serverModule of context.modules) {
       await serverModule.onAccountDelete?.(transaction, userId, context);
     }
+    // The cascade subtracts the user's rows from stored counts, which a suspension has already done.
+    await transaction
+      .updateTable('users')
+      .set({ suspendedAt: null })
+      .where('id', '=', userId)
+      .execute();
     await transaction.deleteFrom('users').where('id', '=', userId).execute();
   });
   context.io.in(getUserRoom(userId)).disconnectSockets(true);

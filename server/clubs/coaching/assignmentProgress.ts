@@ -3,7 +3,7 @@ import { getAssignmentStatus } from '../../../src/archery/club/assignment';
 import type { Assignee, Assignment } from '../../../src/contract/clubCoaching';
 import { isStaffRole } from '../../../src/contract/clubs';
 import type { Tables } from '../../database/tables';
-import { isBlockedEitherWay } from '../../profiles/visibility';
+import { isHiddenPerson } from '../../profiles/visibility';
 import type { ClubScope } from '../bindClubRoute';
 
 interface AssignmentRow extends Omit<Assignment, 'assignees' | 'status'> {
@@ -45,7 +45,7 @@ export function selectAssignments({
     club_assignees as assignee join club_members as member on member.id = assignee.member_id
     where assignee.assignment_id = club_assignments.id
       and (${isStaff} or assignee.member_id = ${memberId})
-      and not ${isBlockedEitherWay(userId, 'member.userId')}
+      and not ${isHiddenPerson(userId, 'member.userId')}
   `;
   return db
     .selectFrom('clubAssignments')

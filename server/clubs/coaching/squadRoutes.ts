@@ -5,7 +5,7 @@ import {
   type SquadAthlete,
 } from '../../../src/contract/clubCoaching';
 import { STAFF_ROLES } from '../../../src/contract/clubs';
-import { isBlockedEitherWay } from '../../profiles/visibility';
+import { isHiddenPerson } from '../../profiles/visibility';
 import { bindClubRoute } from '../bindClubRoute';
 import { getLocalDate } from '../localDate';
 import { limitToMemberPage, selectMembers } from '../members/memberRows';
@@ -72,9 +72,7 @@ export const squadRoutes = [
       const today = getLocalDate(now, club.timeZone);
       const athletes = selectMembers(db, club.id)
         .where('role', '=', 'athlete')
-        .where(({ not }) =>
-          not(isBlockedEitherWay(userId, 'clubMembers.userId')),
-        )
+        .where(({ not }) => not(isHiddenPerson(userId, 'clubMembers.userId')))
         .select([
           selectAttendance(today).as('attendance'),
           selectArrowCount(today).as('arrowCount'),

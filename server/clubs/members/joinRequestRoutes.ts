@@ -56,6 +56,7 @@ export const joinRequestRoutes = [
         .innerJoin('users', 'users.id', 'request.userId')
         .select(['userId', 'displayName as name', 'request.createdAt'])
         .where('clubId', '=', club.id)
+        .where('suspendedAt', 'is', null)
         .orderBy('request.createdAt')
         .orderBy('userId')
         .limit(PAGE_SIZE + 1);

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { SocialClient } from '../../../dev/server/socialClient';
 import {
   approveFollower,
@@ -238,4 +239,22 @@ describe('search', () => {
       ['Zofia Kowalska'],
     ]);
   });
+});
+
+test('open requests count toward the limit of 2,000 follows', async () => {
+  const [follower, followee] = [await signUp(), await signUp()];
+  await sql`
+    with accounts as (
+      insert into users (auth_provider, auth_subject, is_private, created_at)
+      select 'apple', gen_random_uuid(), true, now() from generate_series(1, 2000)
+      returning id
+    )
+    insert into follows select ${follower.userId}, id, false, now() from accounts
+  `.execute(server.db);
+
+  const { error } = await follower.send(followPerson, {
+    params: { id: followee.userId },
+  });
+
+  expect(error?.key).toBe('profile.errors.tooManyFollows');
 });
