@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { ClubRole } from '../../src/contract/clubs';
+import type { ClubRole, createdResponseSchema } from '../../src/contract/clubs';
 import type { emptyResponseSchema } from '../../src/contract/common';
 import type {
   ParsedRouteInput,
@@ -87,5 +87,27 @@ export function bindQueuedClubRoute<
       await handleRequest(scope, request as ParsedRouteInput<R>);
     });
     return {};
+  });
+}
+
+/** Like `bindClubRoute` for a write that creates the record `id`, once for each `Idempotency-Key`. */
+export function bindClubCreation<
+  R extends ClubRoute & { response: typeof createdResponseSchema },
+>(
+  route: R,
+  roles: readonly ClubRole[],
+  insertRecord: (
+    scope: ClubScope,
+    request: ParsedRouteInput<R>,
+    id: string,
+  ) => Promise<unknown>,
+): BoundRoute {
+  return bindRoute<ClubRoute>(route, async (request, { now }) => {
+    const id = request.createRecordId();
+    await request.writeOnce(async transaction => {
+      const scope = await openScope(transaction, request, roles, now());
+      await insertRecord(scope, request as ParsedRouteInput<R>, id);
+    });
+    return { id };
   });
 }

@@ -8,8 +8,10 @@ import {
   type ClubDetails,
 } from '../../src/contract/clubs';
 import { normalizeText } from '../../src/contract/searchText';
+import type { DatabaseTransaction } from '../database/tables';
 import { createNotFoundError } from '../http/apiError';
 import { bindRoute } from '../http/bindRoute';
+import { lockUser } from '../users/lockUser';
 import { ADMIN_ROLES, requireOwner } from './access';
 import { bindClubRoute, type ClubScope } from './bindClubRoute';
 import { readUserClubs, selectPublicClubs } from './clubQueries';
@@ -19,6 +21,30 @@ import { requireAccountMember } from './members/memberRows';
 import { admitUser, requireClubAllowance } from './members/membership';
 import { createNamePage, limitToNamePage } from './namePage';
 import { findSuccessor, removeClub, setOwner } from './ownership';
+
+async function insertClub(
+  transaction: DatabaseTransaction,
+  club: ClubDetails & { id: string; ownerId: string },
+  now: Date,
+): Promise<void> {
+  // The lock keeps concurrent requests from passing the limit together.
+  await lockUser(transaction, club.ownerId);
+  await requireClubAllowance(transaction, club.id, club.ownerId);
+  await transaction
+    .insertInto('clubs')
+    .values({
+      ...club,
+      searchName: normalizeText(club.name),
+      invitationCode: createInvitationCode(),
+      createdAt: now.toISOString(),
+    })
+    .execute();
+  await admitUser(
+    transaction,
+    { clubId: club.id, userId: club.ownerId, role: 'admin' },
+    now,
+  );
+}
 
 async function requirePermittedChanges(
   { db, club }: ClubScope,
@@ -57,32 +83,23 @@ export const clubRoutes = [
     ),
   ),
 
-  bindRoute(createClub, ({ body, caller: { userId } }, { db, now }) =>
-    db.transaction().execute(async transaction => {
-      const { id } = await transaction
-        .insertInto('clubs')
-        .values({
-          ...body,
-          searchName: normalizeText(body.name),
-          ownerId: userId,
-          invitationCode: createInvitationCode(),
-          createdAt: now().toISOString(),
-        })
-        .returning('id')
-        .executeTakeFirstOrThrow();
-      await requireClubAllowance(transaction, id, userId);
-      await admitUser(
-        transaction,
-        { clubId: id, userId, role: 'admin' },
-        now(),
+  bindRoute(
+    createClub,
+    async (
+      { body, caller: { userId }, createRecordId, writeOnce },
+      { db, now },
+    ) => {
+      const id = createRecordId();
+      await writeOnce(transaction =>
+        insertClub(transaction, { ...body, id, ownerId: userId }, now()),
       );
-      const clubs = await readUserClubs(transaction, userId);
+      const clubs = await readUserClubs(db, userId);
       const club = clubs.find(candidate => candidate.id === id);
       if (!club) {
         throw createNotFoundError('Club');
       }
       return club;
-    }),
+    },
   ),
 
   bindClubRoute(updateClub, ADMIN_ROLES, async (scope, { body }) => {

@@ -15,7 +15,7 @@ import {
   updateCompetition,
 } from '../../src/contract/competitions';
 import { ADMIN_ROLES } from '../clubs/access';
-import { bindClubRoute } from '../clubs/bindClubRoute';
+import { bindClubCreation, bindClubRoute } from '../clubs/bindClubRoute';
 import { createInvalidRequestError } from '../http/apiError';
 import { createPage, decodeCursor } from '../http/pagination';
 import { getCurrentMembers, listEntries } from './entryRows';
@@ -72,12 +72,14 @@ export const competitionRoutes = [
     },
   ),
 
-  bindClubRoute(createCompetition, ADMIN_ROLES, ({ db, club }, { body }) =>
-    db
-      .insertInto('competitions')
-      .values({ ...body, clubId: club.id })
-      .returning('id')
-      .executeTakeFirstOrThrow(),
+  bindClubCreation(
+    createCompetition,
+    ADMIN_ROLES,
+    ({ db, club }, { body }, id) =>
+      db
+        .insertInto('competitions')
+        .values({ ...body, id, clubId: club.id })
+        .execute(),
   ),
 
   bindCompetitionRead(getBoard, async scope => ({

@@ -1,4 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { randomUUID } from 'node:crypto';
+import { v5 as deriveUuid } from 'uuid';
 import { errorResponseSchema, idSchema } from '../../src/contract/common';
 import type {
   ParsedRouteInput,
@@ -21,6 +23,8 @@ interface AuthenticatedRequest {
   writeOnce<Result>(
     write: (transaction: DatabaseTransaction) => Promise<Result>,
   ): Promise<Result | undefined>;
+  /** The id for a record that this request creates. Repeats with one `Idempotency-Key` get the same id. */
+  createRecordId(): string;
 }
 
 export type RouteRequest<R extends Route> = ParsedRouteInput<R> & {
@@ -47,6 +51,7 @@ function createAuthenticatedRequest(
   return {
     caller,
     writeOnce: write => runIdempotentWrite(db, caller.userId, key, write),
+    createRecordId: () => (key ? deriveUuid(key, caller.userId) : randomUUID()),
   };
 }
 

@@ -67,13 +67,14 @@ export async function replaceProfilePhoto(
   mediaId: string | null,
 ): Promise<void> {
   await lockUser(transaction, userId);
-  await deleteMedia(
-    transaction,
-    transaction
-      .selectFrom('profilePhotos')
-      .select('mediaId')
-      .where('userId', '=', userId),
-  );
+  const currentPhoto = transaction
+    .selectFrom('profilePhotos')
+    .select('mediaId')
+    .where('userId', '=', userId);
+  if ((await currentPhoto.executeTakeFirst())?.mediaId === mediaId) {
+    return;
+  }
+  await deleteMedia(transaction, currentPhoto);
   if (mediaId !== null) {
     await attachMedia(transaction, userId, mediaId, ['photo']);
     await transaction

@@ -15,7 +15,7 @@ import {
   STAFF_ROLES,
 } from '../../../src/contract/clubs';
 import type { Database } from '../../database/tables';
-import { bindClubRoute } from '../bindClubRoute';
+import { bindClubCreation, bindClubRoute } from '../bindClubRoute';
 import { createClubError, requireWithinLimit } from '../errors';
 import { requireTeam } from '../teams';
 import { readEvents, requireEvent, requireOccurrence } from './events';
@@ -46,18 +46,17 @@ export const eventRoutes = [
     events: await readEvents(scope, query.month),
   })),
 
-  bindClubRoute(createEvent, STAFF_ROLES, async (scope, { body }) => {
+  bindClubCreation(createEvent, STAFF_ROLES, async (scope, { body }, id) => {
     await requireTeam(scope, body.teamId);
     requireWithinLimit(
       'tooManyEvents',
       (await readEvents(scope)).length + 1,
       CLUB_LIMITS.maxCurrentEvents,
     );
-    return scope.db
+    await scope.db
       .insertInto('clubEvents')
-      .values({ ...body, clubId: scope.club.id })
-      .returning('id')
-      .executeTakeFirstOrThrow();
+      .values({ ...body, id, clubId: scope.club.id })
+      .execute();
   }),
 
   bindClubRoute(updateEvent, STAFF_ROLES, async (scope, { params, body }) => {

@@ -11,7 +11,7 @@ import { CLUB_ROLES, STAFF_ROLES } from '../../../src/contract/clubs';
 import { idSchema, timestampSchema } from '../../../src/contract/common';
 import { createNotFoundError } from '../../http/apiError';
 import { createPage, decodeCursor } from '../../http/pagination';
-import { bindClubRoute } from '../bindClubRoute';
+import { bindClubCreation, bindClubRoute } from '../bindClubRoute';
 import { getLocalDate } from '../localDate';
 import { requireAccountMember } from '../members/memberRows';
 import { requireTeam } from '../teams';
@@ -47,32 +47,35 @@ export const assignmentRoutes = [
     return addStatuses(row, scope.now);
   }),
 
-  bindClubRoute(createAssignment, STAFF_ROLES, async (scope, { body }) => {
-    const { db, club } = scope;
-    await requireTeam(scope, body.teamId);
-    if (body.memberId) {
-      await requireAccountMember(scope, body.memberId);
-    }
-    const { id } = await db
-      .insertInto('clubAssignments')
-      .values({
-        ...body,
-        clubId: club.id,
-        coachMemberId: scope.memberId,
-        countedRoundCodes: body.roundCode
-          ? listEventRoundCodes(roundByCode(body.roundCode).eventCode)
-          : [],
-        startDate: getLocalDate(body.startsAt, club.timeZone),
-      })
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    await sql`
+  bindClubCreation(
+    createAssignment,
+    STAFF_ROLES,
+    async (scope, { body }, id) => {
+      const { db, club } = scope;
+      await requireTeam(scope, body.teamId);
+      if (body.memberId) {
+        await requireAccountMember(scope, body.memberId);
+      }
+      await db
+        .insertInto('clubAssignments')
+        .values({
+          ...body,
+          id,
+          clubId: club.id,
+          coachMemberId: scope.memberId,
+          countedRoundCodes: body.roundCode
+            ? listEventRoundCodes(roundByCode(body.roundCode).eventCode)
+            : [],
+          startDate: getLocalDate(body.startsAt, club.timeZone),
+        })
+        .execute();
+      await sql`
       insert into club_assignees (assignment_id, member_id)
       select ${id}, id from club_members
       where (id = ${body.memberId} or team_id = ${body.teamId}) and user_id is not null
     `.execute(db);
-    return { id };
-  }),
+    },
+  ),
 
   bindClubRoute(
     deleteAssignment,

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { leaveClub } from '../../../src/contract/clubJoining';
 import {
   addMember,
@@ -16,7 +15,7 @@ import {
 import { CLUB_ROLES, STAFF_ROLES } from '../../../src/contract/clubs';
 import { normalizeText } from '../../../src/contract/searchText';
 import { ADMIN_ROLES, isAdminOrSelf } from '../access';
-import { bindClubRoute } from '../bindClubRoute';
+import { bindClubCreation, bindClubRoute } from '../bindClubRoute';
 import { syncTeamAssignments } from '../coaching/assignees';
 import { createClubError } from '../errors';
 import { createInvitationCode } from '../invitationCode';
@@ -63,11 +62,9 @@ export const memberRoutes = [
     };
   }),
 
-  bindClubRoute(addMember, ADMIN_ROLES, async (scope, { body }) => {
+  bindClubCreation(addMember, ADMIN_ROLES, async (scope, { body }, id) => {
     await requireTeam(scope, body.teamId);
-    const id = randomUUID();
     await insertMembers(scope, [{ ...body, id }]);
-    return { id };
   }),
 
   bindClubRoute(updateMember, ADMIN_ROLES, async (scope, { params, body }) => {
