@@ -41,6 +41,8 @@ export interface ClubsTables {
     isVerified: Generated<boolean>;
     /** Links the account that redeems it to this row. */
     invitationCode: string | null;
+    /** The admin who issued `invitationCode`. */
+    inviterMemberId: string | null;
     joinedAt: string;
     leftAt: string | null;
     wasRemoved: Generated<boolean>;

@@ -35,6 +35,7 @@ create table club_members (
   team_id uuid references club_teams on delete set null,
   is_verified boolean not null default false,
   invitation_code text unique,
+  inviter_member_id uuid,
   joined_at timestamptz not null,
   left_at timestamptz,
   was_removed boolean not null default false,

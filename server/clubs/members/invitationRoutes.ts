@@ -30,15 +30,19 @@ interface Invitation {
   member?: MemberRow;
 }
 
+/** A personal code grants a role, so it is valid only while its issuer is an admin. */
 async function requireInvitation(
   db: Database,
   typedCode: string,
 ): Promise<Invitation> {
   const code = normalizeInvitationCode(typedCode);
   const member = await db
-    .selectFrom('clubMembers')
-    .selectAll()
-    .where('invitationCode', '=', code)
+    .selectFrom('clubMembers as member')
+    .innerJoin('clubMembers as inviter', 'inviter.id', 'member.inviterMemberId')
+    .selectAll('member')
+    .where('member.invitationCode', '=', code)
+    .where('inviter.role', '=', 'admin')
+    .where('inviter.leftAt', 'is', null)
     .executeTakeFirst();
   if (member) {
     return { clubId: member.clubId, member };

@@ -101,7 +101,7 @@ export const memberRoutes = [
     const code = createInvitationCode();
     await scope.db
       .updateTable('clubMembers')
-      .set({ invitationCode: code })
+      .set({ invitationCode: code, inviterMemberId: scope.memberId })
       .where('id', '=', member.id)
       .execute();
     return { code };

@@ -6,6 +6,8 @@ import {
   getRoster,
   inviteMember,
   linkMember,
+  removeMember,
+  updateMember,
 } from '../../../src/contract/clubMembers';
 import { setUpTestServer } from '../harness';
 import { createClubFixture, type ClubFixture } from './clubFixture';
@@ -114,3 +116,24 @@ test('a payment queued before linking reaches the linked row', async () => {
 
   expect((await club.getMemberDues(accountMemberId)).owedAmount).toBe(3500);
 });
+
+test.each([
+  ['removed', removeMember, undefined],
+  ['demoted', updateMember, { role: 'coach' }],
+])(
+  'a personal code stops working once its issuer is %s',
+  async (_name, route, body) => {
+    const memberId = await club.addAccount(archer, { role: 'admin' });
+    const invitation = await archer.call(inviteMember, {
+      params: juniorParams,
+    });
+    await club.owner.send(route, {
+      params: { ...club.params, memberId },
+      body,
+    });
+
+    const { error } = await archer.send(acceptInvitation, { body: invitation });
+
+    expect(error?.key).toBe('club.errors.unknownCode');
+  },
+);
