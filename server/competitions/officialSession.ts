@@ -34,6 +34,22 @@ export async function findOfficialSession(
   };
 }
 
+/** The published copy outlives its competition, which is deleted with its club. */
+async function findPublishedSession(
+  db: Database,
+  userId: string,
+  sessionId: string,
+): Promise<Session | undefined> {
+  const row = await db
+    .selectFrom('sessions')
+    .select('document')
+    .where('id', '=', sessionId)
+    .where('userId', '=', userId)
+    .where('origin', '=', 'competition')
+    .executeTakeFirst();
+  return row?.document;
+}
+
 /**
  * The session to store when a write has, or replaces, origin `competition`. The archer keeps
  * their notes and bow set-up, and the rest is the ruled card. A copy or an invented card
@@ -44,7 +60,9 @@ export async function enforceOfficialCard(
   userId: string,
   session: Session,
 ): Promise<Session> {
-  const officialSession = await findOfficialSession(db, userId, session.id);
+  const officialSession =
+    (await findOfficialSession(db, userId, session.id)) ??
+    (await findPublishedSession(db, userId, session.id));
   return officialSession
     ? {
         ...officialSession,

@@ -9,6 +9,23 @@ import type { Database } from '../database/tables';
 
 const PAGE_SIZE = 1000;
 
+/** At least the epoch time in microseconds, so that cursors stay valid after a restore from a backup. */
+async function getNextChangeNumber(
+  db: Database,
+  userId: string,
+): Promise<number> {
+  const { changeNumber } = await db
+    .selectFrom('counterDays')
+    .select(
+      sql<number>`greatest(max(change_number) + 1, (extract(epoch from now()) * 1e6)::bigint)`.as(
+        'changeNumber',
+      ),
+    )
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+  return changeNumber;
+}
+
 /** `mergedCount` is the new total of a day that already has a row. */
 async function upsertDays(
   db: Database,
@@ -19,13 +36,15 @@ async function upsertDays(
   if (countsByDate.size === 0) {
     return;
   }
+  const firstChangeNumber = await getNextChangeNumber(db, userId);
   await db
     .insertInto('counterDays')
     .values(
-      [...countsByDate].map(([date, arrowCount]) => ({
+      [...countsByDate].map(([date, arrowCount], index) => ({
         userId,
         date,
         arrowCount,
+        changeNumber: firstChangeNumber + index,
       })),
     )
     .onConflict(conflict =>

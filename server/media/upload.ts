@@ -7,7 +7,9 @@ import { subDays } from 'date-fns/subDays';
 import type { FastifyRequest } from 'fastify';
 import { BYTES_PER_MEGABYTE, MEDIA_LIMITS } from '../../src/contract/media';
 import type { ServerContext } from '../context';
+import type { Database } from '../database/tables';
 import { ApiError, createInvalidRequestError } from '../http/apiError';
+import { lockUser } from '../users/lockUser';
 import { convertPhoto, isPhotoFile } from './convertPhoto';
 import { convertVideo } from './convertVideo';
 import { createFileTooLargeError, isParserError } from './errors';
@@ -29,14 +31,15 @@ export const MULTIPART_LIMITS = {
 const MAX_BODY_BYTES = MULTIPART_LIMITS.fileSize + 64 * 1024;
 
 async function requireUploadQuota(
-  { db, now }: ServerContext,
+  db: Database,
   userId: string,
+  now: Date,
 ): Promise<void> {
   const { uploadCount } = await db
     .selectFrom('media')
     .select(({ fn }) => fn.countAll<number>().as('uploadCount'))
     .where('userId', '=', userId)
-    .where('createdAt', '>', subDays(now(), 1).toISOString())
+    .where('createdAt', '>', subDays(now, 1).toISOString())
     .executeTakeFirstOrThrow();
   if (uploadCount >= maxDailyUploadCount) {
     throw new ApiError(
@@ -76,7 +79,7 @@ async function receiveFile(
   });
 }
 
-/** The insert locks the user's row, so an account deletion cannot miss the file. */
+/** The lock keeps concurrent uploads within the quota, and an account deletion from missing the file. */
 function storeMedia(
   { db, now, mediaDirectory }: ServerContext,
   userId: string,
@@ -84,6 +87,8 @@ function storeMedia(
   filePath: string,
 ): Promise<MediaRow> {
   return db.transaction().execute(async transaction => {
+    await lockUser(transaction, userId);
+    await requireUploadQuota(transaction, userId, now());
     const row = await transaction
       .insertInto('media')
       .values({
@@ -107,7 +112,7 @@ export async function receiveUpload(
   userId: string,
   request: FastifyRequest,
 ): Promise<MediaRow> {
-  await requireUploadQuota(context, userId);
+  await requireUploadQuota(context.db, userId, context.now());
   const uploadDirectory = await createUploadDirectory(context.mediaDirectory);
   const originalPath = path.join(uploadDirectory, 'original');
   const convertedPath = path.join(uploadDirectory, 'converted');

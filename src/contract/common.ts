@@ -4,8 +4,11 @@ import { z } from 'zod';
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
-/** UTC, as `Date.prototype.toISOString` writes it. The year range excludes values that PostgreSQL rejects. */
-export const timestampSchema = z.iso.datetime().regex(/^(19|2\d)/);
+/** UTC, as `Date.prototype.toISOString` writes it. The year range and the length exclude values that PostgreSQL rejects or rounds. */
+export const timestampSchema = z.iso
+  .datetime()
+  .max(24)
+  .regex(/^(19|2\d)/);
 
 /** A calendar date (YYYY-MM-DD) without a time zone. */
 export const dateSchema = z.iso.date().regex(/^(19|2\d)/);

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { syncCounter } from '../../src/contract/counter';
 import { setUpTestServer } from './harness';
@@ -83,4 +84,17 @@ test.each([
   const response = await account.send(syncCounter, { body: { taps } });
 
   expect(response).toMatchObject({ status: 400, error: { field } });
+});
+
+test('a cursor from before a database restore still lists later changes', async () => {
+  const account = await server.signUp();
+  const { cursor } = await account.call(syncCounter, {
+    body: { taps: [createTap(6)] },
+  });
+  await sql`truncate counter_days restart identity`.execute(server.db);
+  await account.call(syncCounter, { body: { taps: [createTap(3)] } });
+
+  const { days } = await account.call(syncCounter, { body: { cursor } });
+
+  expect(days).toEqual([{ date: DATE, arrowCount: 3 }]);
 });

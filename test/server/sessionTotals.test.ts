@@ -161,3 +161,15 @@ describe('rule violations', () => {
     });
   });
 });
+
+test('a timestamp with more digits than PostgreSQL parses gets 400', async () => {
+  const startedAt = `2027-01-15T10:00:00.${'1'.repeat(200)}Z`;
+  const input = buildPutInput(
+    buildFinishedSession('wa720_70', '9', { startedAt }),
+  );
+
+  expect(await (await server.signUp()).send(putSession, input)).toMatchObject({
+    status: 400,
+    error: { field: 'body.session.startedAt' },
+  });
+});

@@ -201,6 +201,26 @@ describe("the card in the archer's history", () => {
     expect(await getRankedScore()).toBe(299);
   });
 
+  test('stays ranked when its notes change after the competition is deleted', async () => {
+    const { archer, params, publishCards, getRankedScore } =
+      await createRuledCard();
+    const [{ id, session, updatedAt }] = await publishCards();
+    await server.db
+      .deleteFrom('competitions')
+      .where('id', '=', params.competitionId)
+      .execute();
+
+    await archer.call(putSession, {
+      params: { id },
+      body: {
+        ...createWriteMetadata({ baseUpdatedAt: updatedAt }),
+        session: { ...session!, notes: 'Windy' },
+      },
+    });
+
+    expect(await getRankedScore()).toBe(299);
+  });
+
   test('does not exist for a disqualified archer', async () => {
     const { entry, publishCards } = await createRuledCard();
     await club.referee.call(setEntryStatus, {

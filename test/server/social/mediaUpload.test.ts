@@ -229,15 +229,16 @@ describe('a multipart body', () => {
   });
 });
 
-test('the 101st upload within 24 hours is refused', async () => {
-  const photo = await createImage(1, 1).png().toBuffer();
-  await Promise.all(
-    Array.from({ length: 100 }, () => archer.uploadFile(photo)),
+test('the 101st upload within 24 hours is refused, also among concurrent ones', async () => {
+  const photo = new Blob([await createImage(1, 1).png().toBuffer()]);
+
+  const responses = await Promise.all(
+    Array.from({ length: 101 }, () => archer.sendUpload(photo)),
   );
 
-  const { error } = await archer.sendUpload(new Blob([photo]));
-
-  expect(error?.key).toBe('feed.errors.tooManyUploads');
+  expect(responses.flatMap(({ error }) => error?.key ?? [])).toEqual([
+    'feed.errors.tooManyUploads',
+  ]);
 });
 
 test('the daily job deletes only the uploads that have been unused for a day', async () => {
