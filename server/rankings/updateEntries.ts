@@ -11,7 +11,8 @@ const replaceEntries = definePreparedQuery(`
     select is_listed_in_rankings(users) as is_listed from users where id = $1 for share
   ), bow_bests as (
     select distinct on (bow_type) best.*
-    from unnest($3::text[]) as code, unnest($4::text[]) as bow, lateral (
+    -- The subqueries hide the arrays' lengths, for which PostgreSQL would plan each execution again.
+    from unnest((select $3::text[])) as code, unnest((select $4::text[])) as bow, lateral (
       select bow_type, total, shot_date from sessions
       where user_id = $1 and round_code = code and bow_type = bow and is_rankable
       order by total desc, shot_date limit 1

@@ -56,18 +56,18 @@ const SAVE_VERSION_SQL = `
     set change_number = excluded.change_number, updated_at = $4, device_name = $5,
       device_writes = $6, document_length = $7
     where stored.user_id = $2 and stored.change_number = $3
-    returning id
+    returning id, change_number
   )
 `;
 
-const saveTombstone = definePreparedQuery(`
+const saveTombstone = definePreparedQuery<{ changeNumber: number }>(`
   ${SAVE_VERSION_SQL}, deletion as (
     delete from sessions where id = (select id from saved_version)
   )
-  select id from saved_version
+  select change_number from saved_version
 `);
 
-const saveDocument = definePreparedQuery(`
+const saveDocument = definePreparedQuery<{ changeNumber: number }>(`
   ${SAVE_VERSION_SQL}
   insert into sessions
     (id, user_id, document, summary, origin, bow_type, round_code, is_rankable, shot_date,
@@ -78,7 +78,7 @@ const saveDocument = definePreparedQuery(`
   set document = $8, summary = $9, origin = $10, bow_type = $11, round_code = $12,
     is_rankable = $13, shot_date = $14, started_at = $15, finished_at = $16, total = $17,
     x_count = $18, ten_count = $19, nine_count = $20, arrow_count = $21, average = $22
-  returning id
+  returning (select change_number from saved_version)
 `);
 
 export async function findStoredSession(
@@ -99,11 +99,11 @@ export async function findStoredSession(
   );
 }
 
-/** A compare-and-swap in one statement. Resolves to false if the stored version is not the expected one. */
+/** A compare-and-swap in one statement. Resolves to the new change number, or to undefined if the stored version is not the expected one. */
 export async function saveSessionVersion(
   db: Database,
   { content, ...version }: SessionVersion,
-): Promise<boolean> {
+): Promise<number | undefined> {
   const document = content ? JSON.stringify(content.session) : '';
   const versionValues = [
     version.id,
@@ -115,10 +115,10 @@ export async function saveSessionVersion(
     document.length,
   ];
   if (!content) {
-    return (await saveTombstone(db, versionValues)).length > 0;
+    return (await saveTombstone(db, versionValues))[0]?.changeNumber;
   }
   const { columns } = content;
-  const savedRows = await saveDocument(db, [
+  const [savedRow] = await saveDocument(db, [
     ...versionValues,
     document,
     columns.summary,
@@ -136,5 +136,5 @@ export async function saveSessionVersion(
     columns.arrowCount,
     columns.average,
   ]);
-  return savedRows.length > 0;
+  return savedRow?.changeNumber;
 }

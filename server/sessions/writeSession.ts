@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { LruMap } from 'toad-cache';
 import type { Session } from '../../src/archery/session';
 import type { WriteMetadata, WriteResult } from '../../src/contract/sessions';
 import { enforceOfficialCard } from '../competitions/officialSession';
@@ -25,23 +26,32 @@ export interface SessionWrite extends WriteMetadata {
   session: Session | null;
 }
 
+const MAX_CACHED_VERSION_COUNT = 5000;
+
+/**
+ * What this process last wrote of each unfinished session, which phones push many times. An
+ * entry can be out of date, so it serves only as the expected side of a compare-and-swap.
+ */
+const cachedVersions = new LruMap<StoredSession>(MAX_CACHED_VERSION_COUNT);
+
 /** Runs `save`; if it changes the result, in one transaction with the modules' hooks. */
 function saveWithResultHooks(
   context: ServerContext,
   change: SessionResultChange,
-  save: (db: Database) => Promise<boolean>,
-): Promise<boolean> {
+  save: (db: Database) => Promise<number | undefined>,
+): Promise<number | undefined> {
   if (isDeepStrictEqual(change.previous, change.current)) {
     return save(context.db);
   }
   return context.db.transaction().execute(async transaction => {
-    if (!(await save(transaction))) {
-      return false;
+    const changeNumber = await save(transaction);
+    if (changeNumber === undefined) {
+      return undefined;
     }
     for (const serverModule of context.modules) {
       await serverModule.onSessionResultChange?.(transaction, change, context);
     }
-    return true;
+    return changeNumber;
   });
 }
 
@@ -84,7 +94,7 @@ async function attemptWrite(
   };
   const previous = getSessionResult(stored?.columns ?? null);
   const current = getSessionResult(content?.columns ?? null);
-  const isSaved = await saveWithResultHooks(
+  const changeNumber = await saveWithResultHooks(
     context,
     { userId, sessionId, previous, current },
     db =>
@@ -98,7 +108,39 @@ async function attemptWrite(
         content,
       }),
   );
-  return isSaved ? { updatedAt: decision.updatedAt, newerVersion: null } : null;
+  if (changeNumber === undefined) {
+    return null;
+  }
+  if (content && !current) {
+    cachedVersions.set(sessionId, {
+      userId,
+      changeNumber,
+      isTombstone: false,
+      deviceWrites: decision.deviceWrites,
+      columns: content.columns,
+    });
+  } else {
+    cachedVersions.delete(sessionId);
+  }
+  return { updatedAt: decision.updatedAt, newerVersion: null };
+}
+
+/** Only an acceptance may rest on an unread version, because only the save verifies it. */
+function canSkipRead(
+  write: SessionWrite,
+  cached: StoredSession | undefined,
+  now: Date,
+): boolean {
+  if (!cached) {
+    // A session that has never synced usually has no row.
+    return write.baseUpdatedAt === null;
+  }
+  const { outcome } = decideWrite(
+    cached,
+    { ...write, isDeletion: !write.session },
+    now,
+  );
+  return cached.userId === write.userId && outcome === 'accept';
 }
 
 /** Stores or deletes a validated session. A write that loses a race is decided again. */
@@ -106,11 +148,10 @@ export async function writeSession(
   context: ServerContext,
   write: SessionWrite,
 ): Promise<WriteResult> {
-  // A session that has never synced usually has no row, so its first attempt skips the read.
-  let result =
-    write.baseUpdatedAt === null
-      ? await attemptWrite(context, write, undefined)
-      : null;
+  const cached = cachedVersions.get(write.sessionId);
+  let result = canSkipRead(write, cached, context.now())
+    ? await attemptWrite(context, write, cached)
+    : null;
   while (!result) {
     const stored = await findStoredSession(context.db, write.sessionId);
     result = await attemptWrite(context, write, stored);

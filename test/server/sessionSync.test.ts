@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { AccountClient } from '../../dev/server/apiClient';
 import type { Session } from '../../src/archery/session';
@@ -7,7 +8,7 @@ import {
   listSessionChanges,
   putSession,
 } from '../../src/contract/sessions';
-import { buildPracticeSession } from '../sessionFactory';
+import { buildFinishedSession, buildPracticeSession } from '../sessionFactory';
 import { HOUR_MS, setUpTestServer, START_TIME } from './harness';
 import { buildDeleteInput, buildPutInput } from './sessionRequests';
 
@@ -285,4 +286,26 @@ describe("another user's session", () => {
   test('is not listed', async () => {
     expect(await listChanges(stranger)).toEqual([]);
   });
+});
+
+test("an edit conflicts with another process's write that this process has not read", async () => {
+  const account = await server.signUp();
+  const unfinishedSession = buildFinishedSession('wa720_70', '9', {
+    finishedAt: null,
+  });
+  await account.saveSession(unfinishedSession);
+  const updatedAt = '2027-01-15T13:00:00.000Z';
+  await server.db
+    .updateTable('sessionVersions')
+    .set({
+      updatedAt,
+      changeNumber: sql`change_number + 1`,
+      deviceWrites: JSON.stringify([
+        { deviceId: randomUUID(), writeId: randomUUID(), updatedAt },
+      ]),
+    })
+    .where('id', '=', unfinishedSession.id)
+    .execute();
+
+  await expect(account.saveSession(unfinishedSession)).rejects.toThrow('409');
 });
