@@ -15,6 +15,7 @@ import type { BowType } from '../../src/archery/session';
 import { getRoster } from '../../src/contract/clubMembers';
 import { listMyClubs } from '../../src/contract/clubs';
 import {
+  callNearestArrow,
   createBracket,
   getBracket,
   listBrackets,
@@ -139,13 +140,20 @@ async function shootMatches(
   const bracket = await referee.call(getBracket, { params });
   const match = resolveBracket(bracket).find(
     ({ matchNumber, result }) =>
-      matchNumber > 1 && result?.state === 'shooting',
+      matchNumber > 1 && result && result.state !== 'decided',
   );
   if (!match?.result) {
     return;
   }
   const { matchNumber } = match;
   const { endIndex } = match.result;
+  if (match.result.state === 'measuring') {
+    await referee.call(callNearestArrow, {
+      params,
+      body: { matchNumber, endIndex, nearestSide: 0 },
+    });
+    return shootMatches(referee, params);
+  }
   const { roundCode } = bracket.competition;
   for (const { entryId, seed } of match.competitors.filter(isArcher)) {
     const arrows =
