@@ -27,11 +27,15 @@ export const memberQuerySchema = searchQuerySchema.extend({
 });
 export type MemberQuery = z.infer<typeof memberQuerySchema>;
 
+function isEmailAddress(text: string): boolean {
+  return z.regexes.unicodeEmail.test(text) && /@.+\../.test(text);
+}
+
 /** An unknown value is the empty string. */
 const contactSchema = z.object({
   email: createTextSchema(120)
     .trim()
-    .refine(email => email === '' || z.regexes.unicodeEmail.test(email)),
+    .refine(email => email === '' || isEmailAddress(email)),
   phone: createTextSchema(40).trim(),
   membershipNumber: createTextSchema(40).trim(),
 });

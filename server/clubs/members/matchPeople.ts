@@ -91,5 +91,5 @@ export function findNewPeople(people: Person[], members: Person[]): number[] {
     );
     removeMatches(isMatch);
   }
-  return [...unmatchedPeople.keys()];
+  return [...people.keys()].filter(index => unmatchedPeople.has(index));
 }

@@ -146,3 +146,18 @@ test('no list adds anyone the second time, whoever the members were', () => {
     { seed: 120, numRuns: 3000 },
   );
 });
+
+test('a new team takes its first spelling in the list', async () => {
+  const plan = await club.importMembers([
+    buildImportedMember('Ann', { teamName: 'Juniors' }),
+    buildImportedMember('Bea', { teamName: 'juniors' }),
+  ]);
+
+  expect(plan.newTeamNames).toEqual(['Juniors']);
+});
+
+test('an email address without a dot in its domain is refused', async () => {
+  await expect(
+    club.importMembers([buildImportedMember('Tom', { email: 'tom@ex' })]),
+  ).rejects.toThrow('body.members.0.email');
+});
