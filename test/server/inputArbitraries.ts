@@ -136,14 +136,16 @@ function replaceAtPath(
   });
 }
 
-/** Values of the schema's shape in which one node is replaced by a malformed value. */
+/** Copies of `value` in which one node is replaced by a malformed value. */
+export function createMutationArbitrary(value: unknown) {
+  return fc
+    .tuple(
+      fc.constantFrom(...listPaths(value)),
+      fc.constantFrom(...MALFORMED_VALUES),
+    )
+    .map(([path, replacement]) => replaceAtPath(value, path, replacement));
+}
+
 export function createMalformedArbitrary(schema: z.ZodType, ids: string[]) {
-  return createShapedArbitrary(schema, ids).chain(value =>
-    fc
-      .tuple(
-        fc.constantFrom(...listPaths(value)),
-        fc.constantFrom(...MALFORMED_VALUES),
-      )
-      .map(([path, replacement]) => replaceAtPath(value, path, replacement)),
-  );
+  return createShapedArbitrary(schema, ids).chain(createMutationArbitrary);
 }
