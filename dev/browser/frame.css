@@ -80,3 +80,8 @@ dialog button {
 dialog button.destructive {
   color: #b3261e;
 }
+
+/* react-native-web ignores a Switch's thumbColor while it is on, and uses teal. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
