@@ -29,6 +29,22 @@ interface Props<Value> {
   onClose(): void;
 }
 
+/** Labels that contain `searchText` as typed come first, so that "3D" lists "WA 3D" above "3 Doz". */
+function searchOptions<Value>(
+  options: PickerOption<Value>[],
+  searchText: string,
+): PickerOption<Value>[] {
+  const matches = options.filter(({ label }) =>
+    matchesSearch(label, searchText),
+  );
+  const isLiteralMatch = ({ label }: PickerOption<Value>): boolean =>
+    label.toLowerCase().includes(searchText.toLowerCase());
+  return [
+    ...matches.filter(isLiteralMatch),
+    ...matches.filter(option => !isLiteralMatch(option)),
+  ];
+}
+
 /** A sheet for choosing one option, searchable when the list is long. Render it only while it is open. */
 export function PickerSheet<Value extends string | number | null>({
   title,
@@ -41,9 +57,7 @@ export function PickerSheet<Value extends string | number | null>({
   const { colors } = useTheme();
   const [searchText, setSearchText] = useState('');
   const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
-  const matches = options.filter(option =>
-    matchesSearch(option.label, searchText),
-  );
+  const matches = searchOptions(options, searchText);
 
   function selectOption(option: PickerOption<Value>): void {
     onClose();

@@ -37,6 +37,7 @@ export function DeleteAccountScreen(): ReactElement {
         </AppText>
         <AppText>{t('profile.deletion.kept')}</AppText>
       </Card>
+      <Banner message={t('profile.deletion.clubSuccession')} />
       {user.isPro && (
         <Banner tone="warning" message={t('profile.deletion.subscription')} />
       )}

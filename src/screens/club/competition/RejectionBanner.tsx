@@ -7,7 +7,7 @@ import { competitionParamsSchema } from '../../../contract/competitions';
 import { useAccount } from '../../../hooks/useAccount';
 import { useErrorText } from '../../../hooks/useErrorText';
 
-/** The first queued write to this competition that the server has refused. */
+/** The latest queued write to this competition that the server has refused. */
 export function RejectionBanner({
   competitionId,
 }: {
@@ -17,12 +17,14 @@ export function RejectionBanner({
   const navigation = useNavigation();
   const getErrorText = useErrorText();
   const rejectedWrite = useStore(useAccount().outbox.store, ({ writes }) =>
-    writes.find(
-      ({ rejection, input }) =>
-        rejection &&
-        competitionParamsSchema.safeParse(input.params).data?.competitionId ===
-          competitionId,
-    ),
+    writes
+      .filter(
+        ({ rejection, input }) =>
+          rejection &&
+          competitionParamsSchema.safeParse(input.params).data
+            ?.competitionId === competitionId,
+      )
+      .at(-1),
   );
   if (!rejectedWrite) {
     return null;

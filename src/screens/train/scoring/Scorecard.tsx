@@ -71,7 +71,13 @@ export function Scorecard({ session, group }: Props): ReactElement {
   const sightMark = useStageSightMark(session.bowSetupId, openEnd?.stage);
 
   const { isNarrow } = useScreenSize();
-  const progressLabel = getProgressLabel(t, session, openEnd, !isNarrow);
+  const hasRoomForFaceSize = !isNarrow && !sightMark;
+  const progressLabel = getProgressLabel(
+    t,
+    session,
+    openEnd,
+    hasRoomForFaceSize,
+  );
 
   return (
     <Screen
