@@ -1,19 +1,13 @@
 import { test as base, expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import {
   signInAccount,
   type AccountClient,
 } from '../../../dev/server/apiClient';
-import { createTemporaryDatabase } from '../../../dev/server/database';
-import {
-  startDevServer,
-  type DevServer,
-} from '../../../dev/server/startDevServer';
+import type { DevServer } from '../../../dev/server/startDevServer';
 import type { Profile } from '../../../src/contract/users';
 import { Phone, type PhoneOptions } from './phone';
+import { runWithServer } from './testServer';
 
 interface Fixtures {
   /** The server's clock runs in real time, plus this offset. */
@@ -33,23 +27,11 @@ export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter
   serverClock: ({}, provideFixture) => provideFixture({ offsetMs: 0 }),
 
-  async server({ serverClock }, provideFixture) {
-    const database = await createTemporaryDatabase();
-    const mediaDirectory = await mkdtemp(
-      path.join(tmpdir(), 'linecutter-media-'),
-    );
-    const server = await startDevServer({
-      databaseUrl: database.url,
-      mediaDirectory,
-      port: 0,
-      hasJobWorker: false,
-      now: () => new Date(Date.now() + serverClock.offsetMs),
-    });
-    await provideFixture(server);
-    await server.close();
-    await database.drop();
-    await rm(mediaDirectory, { recursive: true, force: true });
-  },
+  server: ({ serverClock }, provideFixture) =>
+    runWithServer(
+      provideFixture,
+      () => new Date(Date.now() + serverClock.offsetMs),
+    ),
 
   createAccount: ({ server }, provideFixture) =>
     provideFixture(profile =>
