@@ -7,7 +7,7 @@ import type {
 const MAX_SUBJECT_LENGTH = 255;
 
 /** The provider is fixed, so that both sign-in buttons reach the same account. */
-export function createDevIdentity(identityToken: string): Identity {
+function createDevIdentity(identityToken: string): Identity {
   return {
     provider: 'apple',
     subject: identityToken.slice(0, MAX_SUBJECT_LENGTH),

@@ -8,7 +8,7 @@ import type { UserRow } from '../users/tables';
 import { canSeeAccount, canSeePerson } from './visibility';
 
 /** Loads users by id in one query. It hides photos from `viewerId` as needed, and filters out nobody. */
-export async function loadPeople(
+async function loadPeople(
   context: ServerContext,
   viewerId: string,
   userIds: string[],

@@ -16,7 +16,7 @@ export interface EndStatistics {
   mean: number;
 }
 
-export function listScoringRows(session: Session): SheetRow[] {
+function listScoringRows(session: Session): SheetRow[] {
   return buildSheetRows(session).filter(row => !row.end.isSighter);
 }
 

@@ -1,5 +1,5 @@
-export const WALK_UP_MS = 10_000;
-export const WARNING_MS = 30_000;
+const WALK_UP_MS = 10_000;
+const WARNING_MS = 30_000;
 export const PRESET_SHOOT_SECS = [90, 120, 180, 240] as const;
 export const MIN_SHOOT_SEC = 5;
 export const MAX_SHOOT_SEC = 3600;

@@ -64,7 +64,6 @@ const joinRequestSchema = z.object({
   name: z.string(),
   createdAt: timestampSchema,
 });
-export type JoinRequest = z.infer<typeof joinRequestSchema>;
 
 export const listJoinRequests = defineRoute({
   method: 'GET',

@@ -80,7 +80,6 @@ const describedArrowSchema = arrowAddressSchema.extend({
 });
 
 const disputeSchema = describedArrowSchema.extend({ score: arrowScoreSchema });
-export type Dispute = z.infer<typeof disputeSchema>;
 
 const rulingSchema = describedArrowSchema.extend({
   ...rulingRequestSchema.shape,

@@ -69,10 +69,7 @@ export function getPhase(matchNumber: number): number {
   return 2 ** Math.floor(Math.log2(Math.max(matchNumber, FINAL_MATCH_NUMBER)));
 }
 
-export function getWinner({
-  competitors,
-  winnerSide,
-}: BracketMatch): Competitor {
+function getWinner({ competitors, winnerSide }: BracketMatch): Competitor {
   return winnerSide === null ? 'pending' : competitors[winnerSide];
 }
 
