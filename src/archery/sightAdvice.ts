@@ -31,7 +31,7 @@ export interface SightCorrection {
   arrowCount: number;
   /** The group's center; 0 on an axis where the offset could be chance. */
   offsetCm: Point;
-  /** Null for a bow without a sight, and at an unknown distance. */
+  /** Null for a bow without a sight, and at a distance that is unknown or nearer than the sight. */
   sightMove: SightMove | null;
   /** Expected over `plannedArrowCount` arrows. */
   pointsToGain: number;
@@ -102,6 +102,7 @@ function computeSightMove(
   if (!hasSight(bowType) || distance === null) return null;
   const eyeToSightCm = measuredEyeToSightCm ?? TYPICAL_EYE_TO_SIGHT_CM[bowType];
   const distanceCm = convertToMeters(distance, unit) * CM_PER_METER;
+  if (distanceCm <= eyeToSightCm) return null;
   const scale = (MM_PER_CM * eyeToSightCm) / distanceCm;
   return {
     moveMm: { x: offsetCm.x * scale, y: offsetCm.y * scale },

@@ -217,3 +217,20 @@ test('a week of volume is the counter and scored arrows of the seven days up to 
     { kind: 'volumeJump', weekArrowCount: 272, usualArrowCount: 100 },
   ]);
 });
+
+test('a target nearer than the sight gets advice without a sight movement', async () => {
+  const session = buildFinishedSession('wa720_70', LEFT_TAPS);
+  const stages = session.stages.map(stage => ({
+    ...stage,
+    distance: Number.MIN_VALUE,
+  }));
+
+  const { sightAdvice } = await saveAndAsk(await signUpPro(), {
+    ...session,
+    stages,
+  });
+
+  expect(sightAdvice).toMatchObject([
+    { advice: { verdict: 'moveSight', sightMove: null } },
+  ]);
+});
