@@ -35,6 +35,13 @@ export function isNetworkError(error: unknown): boolean {
   return error instanceof ApiError && error.status === null;
 }
 
+/** True when the server is running but failed on this request, so that others may still succeed. */
+export function isInternalError(
+  error: unknown,
+): error is ApiError & { status: 500 } {
+  return error instanceof ApiError && error.status === 500;
+}
+
 /** True when the server would refuse the same request again. */
 export function isPermanentError(
   error: unknown,

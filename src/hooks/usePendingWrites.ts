@@ -1,13 +1,8 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { Route, RouteInput } from '../contract/route';
-import { selectInputs, type OutboxWrite } from '../sync/outbox';
+import { selectInputs } from '../sync/outbox';
 import { useAccount } from './useAccount';
-
-interface Acknowledgment {
-  write: OutboxWrite;
-  receivedAt: number;
-}
 
 /**
  * Outbox writes to `route` that a query's data does not include yet, oldest first.
@@ -17,22 +12,11 @@ export function usePendingWrites<R extends Route>(
   route: R,
   dataUpdatedAt: number,
 ): RouteInput<R>[] {
-  const { outbox } = useAccount();
-  const writes = useStore(outbox.store, state => state.writes);
-  const [acknowledgments, setAcknowledgments] = useState<Acknowledgment[]>([]);
-
-  useEffect(
-    () =>
-      outbox.addAcknowledgmentListener(write => {
-        const acknowledgment = { write, receivedAt: Date.now() };
-        setAcknowledgments(previous => [...previous, acknowledgment]);
-      }),
-    [outbox],
-  );
+  const { writes, acknowledgments } = useStore(useAccount().outbox.store);
 
   return useMemo(() => {
     const unfetchedWrites = acknowledgments
-      .filter(({ receivedAt }) => receivedAt >= dataUpdatedAt)
+      .filter(({ receivedAtMs }) => receivedAtMs >= dataUpdatedAt)
       .map(({ write }) => write);
     return selectInputs([...unfetchedWrites, ...writes], route);
   }, [acknowledgments, dataUpdatedAt, writes, route]);

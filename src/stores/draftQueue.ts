@@ -1,8 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import { ApiError } from '../api/apiError';
 import type { ErrorDetail } from '../contract/common';
+import { updateProfile } from '../contract/users';
 import type { DraftFiles } from '../services/draftFiles';
 import type { Collection } from '../sync/localDatabase';
+import { findInput, type OutboxWrite } from '../sync/outbox';
 import { publishDraft, type Draft } from '../sync/publishDraft';
 import type { SessionRepository } from '../sync/sessionRepository';
 import type { SyncLoop } from '../sync/syncLoop';
@@ -20,6 +22,14 @@ function getErrorDetail(error: unknown): ErrorDetail {
   return error instanceof ApiError
     ? error.detail
     : { key: 'errors.internal', message: String(error) };
+}
+
+/** A rejected change to a private account blocks too, because the post would be public. */
+function blocksDrafts(write: OutboxWrite): boolean {
+  return (
+    write.rejection === null ||
+    findInput(write, updateProfile)?.body.isPrivate === true
+  );
 }
 
 /**
@@ -44,9 +54,9 @@ export class DraftQueue {
     files: DraftFiles,
   ): Promise<DraftQueue> {
     const queue = new DraftQueue(core, sessions, files);
-    const drafts = (await queue.records.readMany(queue.records.listIds()))
-      .filter(draft => draft !== null)
-      .sort((first, second) => first.createdAtMs - second.createdAtMs);
+    const drafts = (await queue.records.readAll()).sort(
+      (first, second) => first.createdAtMs - second.createdAtMs,
+    );
     queue.store.setState({ drafts });
     return queue;
   }
@@ -63,10 +73,12 @@ export class DraftQueue {
     this.loop = core.scheduler.addLoop(() => this.sendNextDraft());
   }
 
-  /** The draft's file must be in `DraftFiles` already. */
+  /** Replaces a draft with the same id. The draft's file must be in `DraftFiles` already. */
   addDraft(draft: Draft): void {
     this.records.set(draft.id, draft);
-    this.store.setState(({ drafts }) => ({ drafts: [...drafts, draft] }));
+    this.store.setState(({ drafts }) => ({
+      drafts: [...drafts.filter(({ id }) => id !== draft.id), draft],
+    }));
     this.loop.scheduleRun(0);
   }
 
@@ -75,10 +87,15 @@ export class DraftQueue {
     this.loop.scheduleRun(0);
   }
 
+  /** Aborts the upload in progress, if any. */
+  cancelUpload(): void {
+    this.uploadController.abort();
+  }
+
   /** Also cancels the draft's upload. */
   async removeDraft({ id, attachment }: Draft): Promise<void> {
     if (this.store.getState().upload?.draftId === id) {
-      this.uploadController.abort();
+      this.cancelUpload();
     }
     this.records.remove(id);
     this.store.setState(({ drafts }) => ({
@@ -103,7 +120,7 @@ export class DraftQueue {
       ['local', 'syncing'].includes(
         this.sessions.getSyncState(attachment.sessionId),
       );
-    return !isSessionUnsent && writes.every(write => write.rejection !== null);
+    return !isSessionUnsent && !writes.some(blocksDrafts);
   }
 
   private async sendNextDraft(): Promise<void> {

@@ -49,7 +49,7 @@ export async function openEquipmentStore({
   scheduler,
 }: AccountCore): Promise<StoreApi<EquipmentState>> {
   const records = database.getCollection<BowSetup>('bowSetup', bowSetupSchema);
-  const storedSetups = await records.readMany(records.listIds());
+  const storedSetups = await records.readAll();
 
   return createStore<EquipmentState>((setState, getState) => {
     function findSetup(id: string): BowSetup | undefined {
@@ -108,7 +108,7 @@ export async function openEquipmentStore({
     });
 
     return {
-      setups: sortByName(storedSetups.filter(setup => setup !== null)),
+      setups: sortByName(storedSetups),
       saveSetup(id, details) {
         outbox.enqueueWrite(
           putBowSetup,

@@ -122,8 +122,8 @@ export class CounterRepository {
     const { snapshotRecords, tapRecords, restoredDayRecords } = this;
     this.snapshot =
       (await snapshotRecords.read(SNAPSHOT_RECORD_ID)) ?? this.snapshot;
-    this.taps = await readAllRecords(tapRecords);
-    for (const day of await readAllRecords(restoredDayRecords)) {
+    this.taps = await tapRecords.readAll();
+    for (const day of await restoredDayRecords.readAll()) {
       this.restoredDaysByDate.set(day.date, day);
     }
   }
@@ -152,11 +152,4 @@ export class CounterRepository {
     };
     this.snapshotRecords.set(SNAPSHOT_RECORD_ID, this.snapshot);
   }
-}
-
-async function readAllRecords<Value>(
-  records: Collection<Value>,
-): Promise<Value[]> {
-  const values = await records.readMany(records.listIds());
-  return values.filter(value => value !== null);
 }

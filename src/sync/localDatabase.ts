@@ -13,6 +13,8 @@ export interface Collection<Value> {
   /** Null for a missing or corrupt record. */
   read(id: string): Promise<Value | null>;
   readMany(ids: string[]): Promise<(Value | null)[]>;
+  /** Omits corrupt records. */
+  readAll(): Promise<Value[]>;
   set(id: string, value: Value): void;
   remove(id: string): void;
 }
@@ -48,8 +50,19 @@ export class LocalDatabase {
   private nextFlush: Promise<void> | null = null;
   private isClosed = false;
 
-  static async open(storage: KeyValueStorage): Promise<LocalDatabase> {
-    return new LocalDatabase(storage, await storage.getAllKeys());
+  /** `predecessor` is a closed database on the same storage; the changes that it could not store are taken over. */
+  static async open(
+    storage: KeyValueStorage,
+    predecessor?: LocalDatabase,
+  ): Promise<LocalDatabase> {
+    const unsavedValues = new Map(predecessor?.unsavedValues);
+    const keys = [...(await storage.getAllKeys()), ...unsavedValues.keys()];
+    const database = new LocalDatabase(
+      storage,
+      keys.filter(key => unsavedValues.get(key) !== null),
+    );
+    unsavedValues.forEach((value, key) => database.stageChange(key, value));
+    return database;
   }
 
   private constructor(storage: KeyValueStorage, keys: string[]) {
@@ -75,6 +88,10 @@ export class LocalDatabase {
       isCorrupt: id => this.corruptKeys.has(`${name}:${id}`),
       read: async id => (await this.readRecords(name, [id], schema))[0] ?? null,
       readMany: recordIds => this.readRecords(name, recordIds, schema),
+      readAll: async () => {
+        const values = await this.readRecords(name, [...ids], schema);
+        return values.filter(value => value !== null);
+      },
       set: (id, value) => {
         ids.add(id);
         this.stageChange(`${name}:${id}`, value);

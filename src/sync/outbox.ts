@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { ApiClient, RequestParts } from '../api/apiClient';
-import { isPermanentError } from '../api/apiError';
+import { isInternalError, isPermanentError } from '../api/apiError';
 import type { ErrorDetail } from '../contract/common';
 import type { HttpMethod, Route, RouteInput } from '../contract/route';
 import type { TranslationKey } from '../i18n/i18n';
@@ -20,12 +20,29 @@ export interface OutboxWrite {
   rejection: ErrorDetail | null;
 }
 
+interface OutboxState {
+  /** Oldest first. */
+  writes: OutboxWrite[];
+  /** The latest writes that the server accepted, which a cached response may not include yet. */
+  acknowledgments: { write: OutboxWrite; receivedAtMs: number }[];
+}
+
 type AcknowledgmentListener = (write: OutboxWrite) => void;
+
+/** About a minute of retries with the sync loop's backoff. */
+const MAX_INTERNAL_ERROR_COUNT = 8;
+const MAX_ACKNOWLEDGMENT_COUNT = 1_000;
 
 const jsonResponseSchema = z.looseObject({});
 
-function matchesRoute(write: OutboxWrite, route: Route): boolean {
-  return write.method === route.method && write.path === route.path;
+/** Undefined unless `write` goes to `route`. */
+export function findInput<R extends Route>(
+  write: OutboxWrite,
+  route: R,
+): RouteInput<R> | undefined {
+  return write.method === route.method && write.path === route.path
+    ? (write.input as RouteInput<R>)
+    : undefined;
 }
 
 /** Inputs of the writes to `route` that the server has not rejected, oldest first. */
@@ -34,23 +51,26 @@ export function selectInputs<R extends Route>(
   route: R,
 ): RouteInput<R>[] {
   return writes
-    .filter(write => write.rejection === null && matchesRoute(write, route))
-    .map(write => write.input as RouteInput<R>);
+    .filter(write => write.rejection === null)
+    .map(write => findInput(write, route))
+    .filter(input => input !== undefined);
 }
 
 /** A stored FIFO queue of requests. Sessions have their own entries; see SessionRepository. */
 export class Outbox {
-  readonly store = createStore<{ writes: OutboxWrite[] }>(() => ({
+  readonly store = createStore<OutboxState>(() => ({
     writes: [],
+    acknowledgments: [],
   }));
   private readonly records: Collection<OutboxWrite>;
   private readonly listeners = new Set<AcknowledgmentListener>();
+  private readonly internalErrorCounts = new WeakMap<OutboxWrite, number>();
 
   static async open(database: LocalDatabase): Promise<Outbox> {
     const records = database.getCollection<OutboxWrite>('outbox');
-    const writes = (await records.readMany(records.listIds()))
-      .filter(write => write !== null)
-      .sort((first, second) => first.sequence - second.sequence);
+    const writes = (await records.readAll()).sort(
+      (first, second) => first.sequence - second.sequence,
+    );
     return new Outbox(records, writes);
   }
 
@@ -100,7 +120,10 @@ export class Outbox {
     }));
   }
 
-  /** Sends in order. A rejected write is kept and skipped; a transient failure throws. */
+  /**
+   * Sends in order. A transient failure throws. A write that the server refuses,
+   * or repeatedly fails on, is kept as rejected and skipped.
+   */
   async sendPendingWrites(api: ApiClient): Promise<void> {
     for (
       let write = this.findNextWrite();
@@ -126,14 +149,31 @@ export class Outbox {
       };
       await api.call(route, input, { headers: { 'Idempotency-Key': id } });
     } catch (error) {
-      if (!isPermanentError(error)) {
-        throw error;
+      if (
+        isPermanentError(error) ||
+        (isInternalError(error) &&
+          this.countInternalError(write) >= MAX_INTERNAL_ERROR_COUNT)
+      ) {
+        this.setRejection(id, error.detail);
+        return;
       }
-      this.setRejection(id, error.detail);
-      return;
+      throw error;
     }
     this.listeners.forEach(listener => listener(write));
     this.removeWrite(id);
+    this.store.setState(({ acknowledgments }) => ({
+      acknowledgments: [
+        ...acknowledgments,
+        { write, receivedAtMs: Date.now() },
+      ].slice(-MAX_ACKNOWLEDGMENT_COUNT),
+    }));
+  }
+
+  /** Returns the count including this error. */
+  private countInternalError(write: OutboxWrite): number {
+    const count = (this.internalErrorCounts.get(write) ?? 0) + 1;
+    this.internalErrorCounts.set(write, count);
+    return count;
   }
 
   private setRejection(id: string, rejection: ErrorDetail | null): void {

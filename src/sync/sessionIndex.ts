@@ -55,6 +55,13 @@ export class SessionIndex {
     return this.sortedEntries;
   }
 
+  /** A host's card and its guests' cards share their `startedAt`. */
+  listIdsStartedAt(startedAt: string): string[] {
+    return this.listEntries()
+      .filter(entry => entry.startedAt === startedAt)
+      .map(entry => entry.id);
+  }
+
   /** The entries whose `shotDate` starts with `period`, newest first. */
   listPeriodEntries(period: string): SessionIndexEntry[] {
     const entries = this.listEntries();
@@ -84,6 +91,11 @@ export class SessionIndex {
       ),
     );
     return summaries.filter(summary => summary !== null);
+  }
+
+  async readSummary(id: string): Promise<SessionSummary | null> {
+    const entry = this.entriesById.get(id);
+    return entry ? this.summaries.read(buildSummaryKey(entry)) : null;
   }
 
   /** A null `session` removes the entry. */

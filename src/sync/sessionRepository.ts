@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Session } from '../archery/session';
 import type { RemoteSession } from '../contract/sessions';
 import type { LocalDatabase } from './localDatabase';
+import { recoverSession } from './recoverSession';
 import { SessionIndex } from './sessionIndex';
 import {
   getSessionRecords,
@@ -60,14 +61,12 @@ export class SessionRepository {
     return this.store.getState().loadedSessions[id];
   }
 
-  /** A corrupt record reads as null, and the next pull restores the server's version. */
+  /** Also starts the repair of a corrupt record. */
   async readSession(id: string): Promise<Session | null> {
     const session = await this.records.sessions.read(id);
-    if (this.records.sessions.isCorrupt(id)) {
-      this.records.pendingWrites.remove(id);
-      this.records.syncMetadata.remove(PULL_CURSOR_ID);
-    }
-    return session;
+    return this.records.sessions.isCorrupt(id)
+      ? this.repairSession(id)
+      : session;
   }
 
   saveSession(session: Session): void {
@@ -104,6 +103,7 @@ export class SessionRepository {
   }
 
   async resolveConflict(id: string, choice: ConflictChoice): Promise<void> {
+    const guestCards = await this.loadGuestCards(id);
     const remote = await this.records.conflicts.read(id);
     const localSession = await this.loadSession(id);
     if (!remote || !this.records.conflicts.has(id)) {
@@ -120,7 +120,15 @@ export class SessionRepository {
     }
     this.applyRemoteVersion(remote);
     if (choice === 'both' && localSession) {
-      this.saveSession({ ...localSession, id: createUuid() });
+      const copyId = createUuid();
+      this.saveSession({ ...localSession, id: copyId });
+      // The guests stay with the card that was scored on this device.
+      for (const { id: guestCardId } of guestCards) {
+        this.editSession(guestCardId, card => ({
+          ...card,
+          guest: card.guest && { ...card.guest, hostSessionId: copyId },
+        }));
+      }
     }
   }
 
@@ -144,6 +152,37 @@ export class SessionRepository {
 
   notifyChange(): void {
     this.store.setState(({ revision }) => ({ revision: revision + 1 }));
+  }
+
+  private async loadGuestCards(hostId: string): Promise<Session[]> {
+    const host = await this.loadSession(hostId);
+    const ids = host ? this.index.listIdsStartedAt(host.startedAt) : [];
+    const cards = await Promise.all(ids.map(id => this.loadSession(id)));
+    return cards.flatMap(card =>
+      card?.guest?.hostSessionId === hostId ? card : [],
+    );
+  }
+
+  /** The next pull restores a session that the server has. Any other is reduced to the total in its summary. */
+  private async repairSession(id: string): Promise<Session | null> {
+    const { bases, pendingWrites, rejections, sessions, syncMetadata } =
+      this.records;
+    const base = await bases.read(id);
+    const summary = await this.index.readSummary(id);
+    if (!sessions.isCorrupt(id)) {
+      // The record was replaced during the reads.
+      return sessions.read(id);
+    }
+    // A guest's total must not become the archer's own.
+    if (!base?.updatedAt && summary && summary.origin !== 'guest') {
+      const session = recoverSession(summary);
+      this.saveSession(session);
+      return session;
+    }
+    pendingWrites.remove(id);
+    rejections.remove(id);
+    syncMetadata.remove(PULL_CURSOR_ID);
+    return null;
   }
 
   private writeLocalVersion(id: string, session: Session | null): void {

@@ -1,6 +1,10 @@
 import { v4 as createUuid } from 'uuid';
 import type { ApiClient } from '../api/apiClient';
-import { isPermanentError, type ApiError } from '../api/apiError';
+import {
+  isInternalError,
+  isPermanentError,
+  type ApiError,
+} from '../api/apiError';
 import type { Session } from '../archery/session';
 import {
   conflictResponseSchema,
@@ -87,7 +91,11 @@ async function recordRefusal(
   const remote = conflictResponseSchema.safeParse(error.responseBody).data
     ?.current;
   if (!remote) {
-    repository.records.rejections.set(id, error.detail);
+    // An edit made during the request may be valid, so it gets its own attempt.
+    const latestWrite = await repository.records.pendingWrites.read(id);
+    if (latestWrite?.writeId === writeId) {
+      repository.records.rejections.set(id, error.detail);
+    }
   } else if (isSameSession(remote.session, session)) {
     // A restore before the first pull, or one file imported on two devices, leaves nothing to choose.
     await recordAcknowledgment(repository, id, writeId, {
@@ -185,8 +193,20 @@ export async function syncSessions(
   deviceName: string,
 ): Promise<void> {
   const device = { id: await loadDeviceId(repository), name: deviceName };
+  let internalError: ApiError | null = null;
   for (const id of repository.records.pendingWrites.listIds()) {
-    await pushSession(repository, api, id, device);
+    try {
+      await pushSession(repository, api, id, device);
+    } catch (error) {
+      if (!isInternalError(error)) {
+        throw error;
+      }
+      // The session stays pending, and blocks neither the others nor the pull.
+      internalError = error;
+    }
   }
   await pullSessions(repository, api);
+  if (internalError) {
+    throw internalError;
+  }
 }

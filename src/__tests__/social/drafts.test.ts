@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { MemoryStorage } from '../../../test/memoryStorage';
 import { buildFinishedSession } from '../../../test/sessionFactory';
 import type { ApiClient } from '../../api/apiClient';
+import { ApiError } from '../../api/apiError';
 import { updateProfile } from '../../contract/users';
 import { storeAttachment } from '../../hooks/social/composerAttachment';
 import type { DraftFiles } from '../../services/draftFiles';
@@ -77,6 +78,25 @@ test('a post waits for an earlier change to a private account', async () => {
   await jest.advanceTimersByTimeAsync(5000);
 
   expect(requestedPaths).toEqual(['/me', '/media', '/posts/:id']);
+});
+
+test('a post is not published after a change to a private account was rejected', async () => {
+  const { queue, outbox, requestedPaths } = await openQueue();
+  outbox.enqueueWrite(
+    updateProfile,
+    { body: { isPrivate: true } },
+    'sync.writes.profile',
+  );
+  const refusal = new ApiError(400, {
+    key: 'errors.invalidRequest',
+    message: 'Invalid body',
+  });
+  await outbox.sendPendingWrites({ call: () => Promise.reject(refusal) });
+
+  queue.addDraft(PHOTO_DRAFT);
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(requestedPaths).toEqual([]);
 });
 
 test('the card of an unsynced session waits without holding up later drafts', async () => {

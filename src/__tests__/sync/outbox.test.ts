@@ -1,3 +1,4 @@
+import { createResponseError } from '../../../test/errorResponse';
 import { createInMemoryServer } from '../../../test/inMemoryServer';
 import { MemoryStorage } from '../../../test/memoryStorage';
 import { createApiClient } from '../../api/apiClient';
@@ -68,4 +69,44 @@ test('a write repeated after a lost response does not undo a later change', asyn
   await outbox.sendPendingWrites(api);
 
   expect((await api.call(getCurrentUser, {})).displayName).toBe('Later');
+});
+
+describe('a write that always fails', () => {
+  async function sendRepeatedly(status: number, attemptCount: number) {
+    const { outbox, clientOptions } = await setUpOutbox('Failing', 'Valid');
+    const api = createApiClient({
+      ...clientOptions,
+      adapter: request =>
+        request.data.includes('Failing')
+          ? Promise.reject(createResponseError(request, status))
+          : clientOptions.adapter(request),
+    });
+    for (let attempt = 0; attempt < attemptCount; attempt++) {
+      await Promise.allSettled([outbox.sendPendingWrites(api)]);
+    }
+    return outbox.store.getState().writes;
+  }
+
+  test('with 500 keeps its position at first', async () => {
+    expect(await sendRepeatedly(500, 3)).toMatchObject([
+      { rejection: null },
+      { rejection: null },
+    ]);
+  });
+
+  test('with 500 is eventually listed as rejected, and the next one is sent', async () => {
+    expect(await sendRepeatedly(500, 20)).toMatchObject([
+      {
+        input: { body: { displayName: 'Failing' } },
+        rejection: { key: 'errors.internal' },
+      },
+    ]);
+  });
+
+  test('with 503 is never rejected', async () => {
+    expect(await sendRepeatedly(503, 20)).toMatchObject([
+      { rejection: null },
+      { rejection: null },
+    ]);
+  });
 });

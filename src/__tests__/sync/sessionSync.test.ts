@@ -1,3 +1,4 @@
+import { createResponseError } from '../../../test/errorResponse';
 import {
   createInMemoryServer,
   type InMemoryServer,
@@ -87,6 +88,44 @@ test('a session that the server rejects is marked and does not block the next on
   expect(listServerTotals()).toEqual([540]);
 });
 
+test('a session that always gets a 500 stays pending, and blocks neither the next push nor the pull', async () => {
+  const otherDevice = await openSimulatedDevice(server);
+  otherDevice.repository.saveSession(buildFinishedSession('portsmouth', '7'));
+  await otherDevice.runSync();
+  const failingSession = buildFinishedSession('portsmouth', '8');
+  device.repository.saveSession(failingSession);
+  device.repository.saveSession(buildFinishedSession('portsmouth', '9'));
+  const api = createApiClient({
+    baseUrl: '',
+    token: server.signIn('archer').token,
+    adapter: request =>
+      request.url!.includes(failingSession.id)
+        ? Promise.reject(createResponseError(request, 500))
+        : server.adapter(request),
+  });
+
+  await expect(
+    syncSessions(device.repository, api, 'Test phone'),
+  ).rejects.toMatchObject({ status: 500 });
+
+  expect(device.repository.getSyncState(failingSession.id)).toBe('local');
+  expect(listServerTotals()).toEqual([420, 540]);
+  expect(await device.listSessions()).toHaveLength(3);
+});
+
+test('an edit made while an invalid version is being refused is still pushed', async () => {
+  const session = buildFinishedSession('portsmouth', '9');
+  device.repository.saveSession({ ...session, notes: 'x'.repeat(6000) });
+  const editOnce = jest
+    .fn()
+    .mockImplementationOnce(() => device.repository.saveSession(session));
+  await device.runSync([], editOnce);
+
+  await device.runSync();
+
+  expect(listServerTotals()).toEqual([540]);
+});
+
 test("a captive portal's 200 page does not acknowledge a write", async () => {
   const session = buildFinishedSession('portsmouth', '9');
   device.repository.saveSession(session);
@@ -129,6 +168,28 @@ test.each([
   },
 );
 
+test("keeping both versions of a host's card leaves the guests with this device's version", async () => {
+  const host = buildRoundSession();
+  const guestCard = buildRoundSession('wa720_70', {
+    origin: 'guest',
+    guest: { name: 'Dave', hostSessionId: host.id },
+    startedAt: host.startedAt,
+  });
+  const otherDevice = await openSimulatedDevice(server);
+  otherDevice.repository.saveSession(enterArrows(host, ['10']));
+  await otherDevice.runSync();
+  const { repository } = device;
+  repository.saveSession(enterArrows(host, ['8']));
+  repository.saveSession(guestCard);
+  await device.runSync();
+
+  await repository.resolveConflict(host.id, 'both');
+
+  const { guest } = (await repository.readSession(guestCard.id))!;
+  const newHost = await repository.readSession(guest!.hostSessionId);
+  expect(computeTotals(newHost!).total).toBe(8);
+});
+
 test('arrows reach the server while the storage is full', async () => {
   device.storage.isFull = true;
   device.repository.saveSession(buildFinishedSession('portsmouth', '9'));
@@ -161,6 +222,32 @@ describe('a corrupt record', () => {
     await device.runSync();
 
     expect(await device.listSessions()).toEqual([session]);
+  });
+
+  test('of a session that was never sent keeps its total, which then syncs', async () => {
+    await corruptRecords('session');
+
+    await device.runSync();
+    await device.runSync();
+
+    expect(listServerTotals()).toEqual([540]);
+    expect(device.repository.getSyncState(session.id)).toBe('synced');
+  });
+
+  test('of an unsent, incomplete round keeps its total without the round', async () => {
+    device.repository.saveSession(
+      enterArrows(buildRoundSession('portsmouth', { id: session.id }), [
+        '9',
+        '8',
+      ]),
+    );
+    await corruptRecords('session');
+
+    await device.runSync();
+
+    expect(server.listSessions(device.userId)).toMatchObject([
+      { session: { roundCode: null, declaredScore: { total: 17 } } },
+    ]);
   });
 
   test('of a summary is computed again', async () => {

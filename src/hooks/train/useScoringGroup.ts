@@ -35,11 +35,7 @@ function useGroupCards(sessionId: string): Session[] {
   const session = useSession(sessionId);
   const startedAt = session?.startedAt;
   const candidateIds = useMemo(
-    () =>
-      sessions.index
-        .listEntries()
-        .filter(entry => entry.startedAt === startedAt)
-        .map(entry => entry.id),
+    () => (startedAt ? sessions.index.listIdsStartedAt(startedAt) : []),
     [sessions, startedAt],
   );
   useEffect(() => {
