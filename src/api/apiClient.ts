@@ -29,6 +29,8 @@ interface ApiClientOptions {
   baseUrl: string;
   token?: string;
   adapter?: AxiosAdapter;
+  /** Aborts every request that has no signal of its own, also later ones. */
+  signal?: AbortSignal;
   onTokenRefused?(): void;
 }
 
@@ -42,6 +44,7 @@ export function createApiClient({
   baseUrl,
   token,
   adapter,
+  signal,
   onTokenRefused,
 }: ApiClientOptions): ApiClient {
   const http = axios.create({
@@ -49,6 +52,7 @@ export function createApiClient({
     timeout: REQUEST_TIMEOUT_MS,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     adapter,
+    signal,
   });
 
   return {

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 import type { Session } from '../archery/session';
 import type { SyncState } from '../sync/sessionRepository';
@@ -7,9 +8,10 @@ import { useAccount } from './useAccount';
 /** One of the user's sessions: undefined while loading, null if it does not exist. */
 export function useSession(id: string): Session | null | undefined {
   const { sessions } = useAccount();
+  const { showBoundary } = useErrorBoundary();
   useEffect(() => {
-    void sessions.loadSession(id);
-  }, [sessions, id]);
+    sessions.loadSession(id).catch(showBoundary);
+  }, [sessions, id, showBoundary]);
   return useStore(sessions.store, state => state.loadedSessions[id]);
 }
 

@@ -9,7 +9,14 @@ export function useStartup(services: Services): AppStores | null {
   const [stores, setStores] = useState<AppStores | null>(null);
 
   useEffect(() => {
-    void openAppStores(services).then(setStores);
+    const opening = openAppStores(services);
+    void opening.then(setStores);
+    // Android mounts App again in the same process, and two open accounts would overwrite each other's records.
+    return () => {
+      opening
+        .then(({ auth }) => auth.getState().account?.close())
+        .catch(console.warn);
+    };
   }, [services]);
 
   useEffect(

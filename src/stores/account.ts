@@ -21,7 +21,7 @@ import { DraftQueue } from './draftQueue';
 import { openEquipmentStore, type EquipmentState } from './equipmentStore';
 import { openCounterStore, type CounterState } from './counterStore';
 import { startPurchaseSync } from './purchases';
-import { createQueryClient } from './queryClient';
+import { createResponseCache, type ResponseCache } from './responseCache';
 import {
   openSeenStoriesStore,
   type SeenStoriesState,
@@ -36,6 +36,7 @@ const SESSION_PUSH_DEBOUNCE_MS = 3_000;
 export interface Account extends AccountCore {
   userId: string;
   token: string;
+  responseCache: ResponseCache;
   userStore: StoreApi<UserState>;
   sessions: SessionRepository;
   equipmentStore: StoreApi<EquipmentState>;
@@ -47,6 +48,8 @@ export interface Account extends AccountCore {
   openConnection(): RealtimeConnection;
   /** The session that was on the Scoring screen when the process last ended. */
   interruptedSessionId: string | null;
+  /** Ends all requests and storage writes. Rejects if the storage refuses the remaining changes. */
+  close(): Promise<void>;
 }
 
 interface AccountOptions {
@@ -55,13 +58,6 @@ interface AccountOptions {
   token: string;
   user: User;
   onTokenRefused(): void;
-}
-
-export function getStorageNames(userId: string): {
-  data: string;
-  cache: string;
-} {
-  return { data: `account-${userId}`, cache: `cache-${userId}` };
 }
 
 function startOutboxSync({
@@ -102,32 +98,45 @@ export async function openAccount({
   onTokenRefused,
 }: AccountOptions): Promise<Account> {
   const serverOptions = { baseUrl: services.apiUrl, token, onTokenRefused };
+  const requestController = new AbortController();
+  const responseCache = createResponseCache(
+    services.openStorage(`cache-${user.id}`),
+  );
   const core: AccountCore = {
-    api: createApiClient(serverOptions),
+    api: createApiClient({
+      ...serverOptions,
+      signal: requestController.signal,
+    }),
     database,
     outbox: await Outbox.open(database),
     scheduler: new SyncScheduler(),
-    queryClient: createQueryClient(
-      services.openStorage(getStorageNames(user.id).cache),
-    ),
+    queryClient: responseCache.queryClient,
   };
   startOutboxSync(core);
   const userStore = createUserStore(core, user);
   startPurchaseSync(core, userStore, services.billing);
   const sessions = startSessionSync(core, services);
+  const drafts = await DraftQueue.open(core, sessions, services.draftFiles);
 
   return {
     ...core,
     userId: user.id,
     token,
+    responseCache,
     userStore,
     sessions,
     equipmentStore: await openEquipmentStore(core),
     counter: await openCounterStore(core, user.id),
-    drafts: await DraftQueue.open(core, sessions, services.draftFiles),
+    drafts,
     seenStoriesStore: await openSeenStoriesStore(database),
     competitionCards: await openCompetitionCardStore(core, user.id),
     openConnection: () => openRealtimeConnection(serverOptions),
     interruptedSessionId: await readActiveSessionId(database),
+    close() {
+      core.scheduler.setEnabled(false);
+      requestController.abort();
+      drafts.cancelUpload();
+      return database.close();
+    },
   };
 }

@@ -9,8 +9,9 @@ import {
 import type { User } from '../contract/users';
 import type { Services } from '../services/services';
 import type { Credential } from '../services/signIn';
+import type { KeyValueStorage } from '../services/storage';
 import { LocalDatabase } from '../sync/localDatabase';
-import { getStorageNames, openAccount, type Account } from './account';
+import { openAccount, type Account } from './account';
 import { readStoredUser } from './userStore';
 
 export interface AuthState {
@@ -20,7 +21,7 @@ export interface AuthState {
   restoreAccount(): Promise<void>;
   fetchNonce(): Promise<string>;
   signIn(credential: Credential): Promise<User>;
-  /** Keeps the account's storage, so unsynced work uploads after the next sign-in. */
+  /** Keeps the account's own data, so unsynced work uploads after the next sign-in. */
   signOut(): Promise<void>;
   /** Signs out and clears the account's storage. For use after the server has deleted the account. */
   eraseLocalAccount(): Promise<void>;
@@ -29,9 +30,17 @@ export interface AuthState {
 export function createAuthStore(services: Services): StoreApi<AuthState> {
   const publicApi = createApiClient({ baseUrl: services.apiUrl });
 
+  /** By user id. They hold changes in memory that a full storage refused. */
+  const unsavedDatabases = new Map<string, LocalDatabase>();
+
+  function openAccountStorage(userId: string): KeyValueStorage {
+    return services.openStorage(`account-${userId}`);
+  }
+
   function openDatabase(userId: string): Promise<LocalDatabase> {
     return LocalDatabase.open(
-      services.openStorage(getStorageNames(userId).data),
+      openAccountStorage(userId),
+      unsavedDatabases.get(userId),
     );
   }
 
@@ -40,7 +49,7 @@ export function createAuthStore(services: Services): StoreApi<AuthState> {
       database: LocalDatabase,
       token: string,
       user: User,
-    ): Promise<void> {
+    ): Promise<Account> {
       function onTokenRefused(): void {
         // A late response must not close the account that signed in afterwards.
         if (getState().account?.token === token) {
@@ -54,16 +63,24 @@ export function createAuthStore(services: Services): StoreApi<AuthState> {
         user,
         onTokenRefused,
       });
+      unsavedDatabases.delete(user.id);
       setState({ account, wasTokenRefused: false });
+      return account;
     }
 
+    /** Never rejects, so that no step keeps the later ones from running. */
     async function closeAccount(wasTokenRefused: boolean): Promise<void> {
       const { account } = getState();
-      account?.scheduler.setEnabled(false);
+      if (!account) {
+        return;
+      }
       setState({ account: null, wasTokenRefused });
-      await services.tokenStore.clearToken();
-      account?.queryClient.clear();
-      await account?.database.close();
+      // Screens unmount and save their last input during this call.
+      await services.tokenStore.clearToken().catch(console.warn);
+      await account
+        .close()
+        .catch(() => unsavedDatabases.set(account.userId, account.database));
+      await account.responseCache.clearResponses().catch(console.warn);
     }
 
     return {
@@ -93,14 +110,21 @@ export function createAuthStore(services: Services): StoreApi<AuthState> {
             : await publicApi.call(signInWithGoogle, { body: credential });
         // One keychain item holds both, so a token is never paired with another user's storage.
         await services.tokenStore.saveToken(`${user.id} ${token}`);
-        await activateAccount(await openDatabase(user.id), token, user);
-        return user;
+        const account = await activateAccount(
+          await openDatabase(user.id),
+          token,
+          user,
+        );
+        return account.userStore.getState().user;
       },
 
       async signOut() {
-        // Revocation fails offline; the token is discarded either way.
-        getState()
-          .account?.api.call(revokeToken, {})
+        // Its own client outlives the account's. Revocation fails offline; the token is discarded either way.
+        createApiClient({
+          baseUrl: services.apiUrl,
+          token: getState().account?.token,
+        })
+          .call(revokeToken, {})
           .catch(() => undefined);
         await closeAccount(false);
         await services.signIn.signOut();
@@ -110,10 +134,8 @@ export function createAuthStore(services: Services): StoreApi<AuthState> {
         const { account } = getState();
         await closeAccount(false);
         if (account) {
-          const storageNames = Object.values(getStorageNames(account.userId));
-          await Promise.all(
-            storageNames.map(name => services.openStorage(name).clear()),
-          );
+          unsavedDatabases.delete(account.userId);
+          await openAccountStorage(account.userId).clear();
         }
         await services.signIn.signOut();
       },

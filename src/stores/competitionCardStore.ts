@@ -1,6 +1,8 @@
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { formatEndScores } from '../archery/competition/card';
+import { getRoundForBow } from '../archery/competition/entry';
 import { isPermanentError } from '../api/apiError';
 import {
   getTargetCards,
@@ -12,7 +14,7 @@ import {
   type TargetCards,
 } from '../contract/competitionCards';
 import type { Collection } from '../sync/localDatabase';
-import { selectInputs } from '../sync/outbox';
+import { findInput, selectInputs } from '../sync/outbox';
 import type { AccountCore } from './accountCore';
 
 const POLL_INTERVAL_MS = 60_000;
@@ -125,6 +127,25 @@ export async function openCompetitionCardStore(
     }
   }
 
+  /** A refused end needs no attention once a referee has given the card the same scores. */
+  function removeResolvedRejections({ competition, cards }: TargetCards): void {
+    for (const write of outbox.store.getState().writes) {
+      const input = write.rejection && findInput(write, submitEnd);
+      const card = cards.find(({ id }) => id === input?.params.entryId);
+      if (!input || !card) {
+        continue;
+      }
+      const cardEnd = card.ends[input.body.endIndex];
+      const { stages } = getRoundForBow(competition.roundCode, card.bowType);
+      if (
+        cardEnd &&
+        formatEndScores(cardEnd, stages) === formatEndScores(input.body, stages)
+      ) {
+        outbox.removeWrite(write.id);
+      }
+    }
+  }
+
   function saveTarget(target: TargetCards): void {
     const { competition, cards } = target;
     const { targets, acknowledgedEnds } = store.getState();
@@ -136,6 +157,7 @@ export async function openCompetitionCardStore(
       competition.status === 'live' &&
       (competition.isReferee || isOwnTarget(target));
     saveRecord('targets', key, canScore ? target : null);
+    removeResolvedRejections(target);
     for (const { id, ends } of cards) {
       if (acknowledgedEnds[id]?.every(end => end.endIndex < ends.length)) {
         saveRecord('acknowledgedEnds', id, null);

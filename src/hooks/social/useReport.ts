@@ -23,7 +23,7 @@ interface ReportFlow {
 export function useReport(target: ReportTarget, authorId: string): ReportFlow {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { api } = useAccount();
+  const { api, responseCache } = useAccount();
   const { showToast, showError } = useToast();
 
   const { mutate, isPending } = useMutation({
@@ -31,6 +31,7 @@ export function useReport(target: ReportTarget, authorId: string): ReportFlow {
       // The block comes first, so that it holds even if the reported content is gone.
       if (shouldBlock) {
         await api.call(blockPerson, { params: { id: authorId } });
+        await responseCache.evictResponses(authorId);
       }
       await api.call(createReport, { body: { target, reason } });
     },

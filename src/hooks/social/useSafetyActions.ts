@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { Ban, Flag, type LucideIcon } from '../../icons';
 import { useTranslation } from 'react-i18next';
 import type { ReportTarget } from '../../contract/moderation';
 import { blockPerson, type Person } from '../../contract/people';
 import { useAccount } from '../useAccount';
-import { useApiMutation } from '../useApiMutation';
 import { useConfirmation } from '../useConfirmation';
 import { useToast } from '../useToast';
 
@@ -23,10 +23,16 @@ export function useSafetyActions(
 ): SafetyAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { userId } = useAccount();
+  const { userId, api, responseCache } = useAccount();
   const requestConfirmation = useConfirmation();
-  const { showToast } = useToast();
-  const block = useApiMutation(blockPerson);
+  const { showToast, showError } = useToast();
+  const block = useMutation({
+    async mutationFn() {
+      await api.call(blockPerson, { params: { id: author.id } });
+      await responseCache.evictResponses(author.id);
+    },
+    onError: error => showError(error),
+  });
   const name = author.displayName;
 
   function handleBlocked(): void {
@@ -41,7 +47,7 @@ export function useSafetyActions(
       confirmLabel: t('profile.block.confirm'),
     });
     if (isConfirmed) {
-      block.mutate({ params: { id: author.id } }, { onSuccess: handleBlocked });
+      block.mutate(undefined, { onSuccess: handleBlocked });
     }
   }
 

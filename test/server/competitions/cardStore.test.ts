@@ -1,6 +1,9 @@
 import type { EntryParams } from '../../../dev/server/competitionSetup';
 import { createApiClient } from '../../../src/api/apiClient';
-import { submitEnd } from '../../../src/contract/competitionCards';
+import {
+  resolveArrow,
+  submitEnd,
+} from '../../../src/contract/competitionCards';
 import { moveEntry } from '../../../src/contract/competitionEntries';
 import {
   findStoredTarget,
@@ -10,7 +13,7 @@ import { createLocalCard } from '../../../src/stores/localCard';
 import { LocalDatabase } from '../../../src/sync/localDatabase';
 import { Outbox } from '../../../src/sync/outbox';
 import { SyncScheduler } from '../../../src/sync/syncLoop';
-import { buildEnd } from '../../competitionFactory';
+import { buildEnd, buildRuling } from '../../competitionFactory';
 import { MemoryStorage } from '../../memoryStorage';
 import { setUpCompetitionClub } from './fixture';
 
@@ -29,6 +32,7 @@ async function openDevice(params: EntryParams, storage = new MemoryStorage()) {
   const getTarget = () => findStoredTarget(store.getState(), params.entryId);
 
   return {
+    outbox,
     getTarget,
     async refreshTargets() {
       scheduler.setEnabled(true);
@@ -102,4 +106,20 @@ test('the stored card is removed after the close', async () => {
   await device.refreshTargets();
 
   expect(device.getTarget()).toBeUndefined();
+});
+
+test('a refused end is listed until a ruling gives the card the same scores', async () => {
+  const { device, anaEntry: params } = await openSyncedDevice();
+  await club.referee.call(submitEnd, { params, body: buildEnd('9 9 8') });
+  await device.sendFirstEnd();
+  await device.refreshTargets();
+  expect(device.outbox.store.getState().writes).toHaveLength(1);
+
+  await club.referee.call(resolveArrow, {
+    params,
+    body: buildRuling('9', '10'),
+  });
+  await device.refreshTargets();
+
+  expect(device.outbox.store.getState().writes).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { createLoggingNotifier } from '../../test/loggingNotifier';
-import { MemoryStorage } from '../../test/memoryStorage';
+import { createLoggingNotifier } from '../../../test/loggingNotifier';
+import { MemoryStorage } from '../../../test/memoryStorage';
 import {
   endShootingEarly,
   pauseTimer,
@@ -9,10 +9,10 @@ import {
   resumeTimer,
   startTimer,
   stopForEmergency,
-} from '../archery/timer';
-import type { TimerSettings } from '../archery/timerPlan';
-import { createI18n } from '../i18n/i18n';
-import { openTimerStore } from '../stores/timerStore';
+} from '../../archery/timer';
+import type { TimerSettings } from '../../archery/timerPlan';
+import { createI18n } from '../../i18n/i18n';
+import { openTimerStore } from '../../stores/timerStore';
 
 const COMMANDS = {
   startTimer,
