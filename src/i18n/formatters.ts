@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { TFunction } from 'i18next';
 
 /** Date parameters are ISO strings: a timestamp, a calendar date (YYYY-MM-DD) or a month (YYYY-MM). */
@@ -47,8 +48,10 @@ export function createFormatters(locale: string, t: TFunction): Formatters {
     },
   ): string {
     const format = (dateFormats[JSON.stringify(options)] ??=
-      new Intl.DateTimeFormat(locale, options));
-    return format.format(parseISO(isoDate));
+      new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }));
+    // A formatter keeps the time zone of its creation, and the device's can change while the app runs.
+    const date = parseISO(isoDate);
+    return format.format(subMinutes(date, date.getTimezoneOffset()));
   }
 
   function formatRelativeDay(isoDate: string): string {
