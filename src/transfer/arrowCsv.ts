@@ -34,6 +34,11 @@ const SIGHTER_END = 'S';
 
 type ArrowRow = Partial<Record<(typeof COLUMNS)[number], CsvCell>>;
 
+export function isArrowCsvHeader(cells: string[]): boolean {
+  const names = new Set(cells.map(cell => cell.toLowerCase()));
+  return COLUMNS.every(column => names.has(column.toLowerCase()));
+}
+
 /** Value is where the arrow landed. Score is what it counts, so that the column sums to the app's totals. */
 function createEndRows(
   t: TFunction,

@@ -21,7 +21,7 @@ export function formatResultsCsv(
     t('stats.category.gender'),
     t('stats.category.ageGroup'),
     t('competition.csv.rank'),
-    t('competition.name'),
+    t('club.fields.name'),
     t('competition.entries.slot'),
     t('competition.entries.status'),
     t('competition.csv.arrows'),

@@ -11,6 +11,7 @@ import type { Session } from '../../archery/session';
 import { setSighter } from '../../archery/sessionEditing';
 import { createI18n } from '../../i18n/i18n';
 import { writeArrowCsv } from '../../transfer/arrowCsv';
+import { previewImport } from '../../transfer/previewImport';
 import { runTask } from '../../transfer/task';
 
 async function exportRows(...sessions: Session[]) {
@@ -107,4 +108,13 @@ test('a paper score is one row with its total', async () => {
   expect(rows).toMatchObject([
     { Round: 'Portsmouth', Arrow: '', Score: '550' },
   ]);
+});
+
+test('importing the export is refused with the advice to use a backup', async () => {
+  const { t } = await createI18n('en');
+  const text = runTask(
+    writeArrowCsv(t, [buildFinishedSession('frostbite', '8')]),
+  );
+
+  expect(() => previewImport(text)).toThrow('unknownArrowFormat');
 });

@@ -1,3 +1,4 @@
+import { isArrowCsvHeader } from '../arrowCsv';
 import { findColumnIndex, readCsvTable } from '../csvReader';
 import { FileFormatError, type FileProblem } from '../fileFormatError';
 import type { Task } from '../task';
@@ -37,7 +38,10 @@ function selectReader(text: string): Task<ScoreFile> {
   if (text.includes('\0')) throw new FileFormatError('notText');
 
   const myTargetsTable = readCsvTable(text, parseMyTargetsHeader);
-  if (myTargetsTable) return readMyTargets(text, myTargetsTable);
+  // The app's own arrow export has x and y in MyTargets' positions.
+  if (myTargetsTable && !isArrowCsvHeader(myTargetsTable.headerRow.cells)) {
+    return readMyTargets(text, myTargetsTable);
+  }
 
   const historyTable = readCsvTable(text, parseHistoryHeader);
   if (!historyTable) throw new FileFormatError(diagnoseForeignFile(text));
