@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
+import { useRef } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -8,6 +9,8 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 function describeIssue(issue: z.core.$ZodRawIssue, t: TFunction): string {
   if (issue.code === 'too_small') {
@@ -32,14 +35,39 @@ function describeIssue(issue: z.core.$ZodRawIssue, t: TFunction): string {
   );
 }
 
-/** A react-hook-form form that validates with a contract schema and translates its errors. */
+/**
+ * A react-hook-form form that validates with a contract schema and translates its errors.
+ * A double tap submits it once.
+ */
 export function useSchemaForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<NoInfer<Input>>,
 ): UseFormReturn<Input, unknown, Output> {
   const { t } = useTranslation();
-  return useForm({
+  const form = useForm<Input, unknown, Output>({
     defaultValues,
     resolver: zodResolver(schema, { error: issue => describeIssue(issue, t) }),
   });
+  const lastSubmission = useRef({ json: '', atMs: 0 });
+
+  return {
+    ...form,
+    // Validation is asynchronous, so a second tap can arrive before the button is disabled.
+    handleSubmit: (onValid, onInvalid) =>
+      form.handleSubmit((values, event) => {
+        const previous = lastSubmission.current;
+        const submission = {
+          json: JSON.stringify(values),
+          atMs: performance.now(),
+        };
+        if (
+          submission.json === previous.json &&
+          submission.atMs - previous.atMs < DOUBLE_TAP_INTERVAL_MS
+        ) {
+          return undefined;
+        }
+        lastSubmission.current = submission;
+        return onValid(values, event);
+      }, onInvalid),
+  };
 }

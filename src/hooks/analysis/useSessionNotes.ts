@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { Session } from '../../archery/session';
 import { useAccount } from '../useAccount';
@@ -26,6 +27,8 @@ export function useSessionNotes({ id, notes }: Session): SessionNotes {
     }
   }, [sessions, id]);
   useEffect(() => saveNotes, [saveNotes]);
+  // Timers stop in the background, where the system can end the process.
+  useEffect(() => focusManager.subscribe(saveNotes), [saveNotes]);
 
   function changeNotes(text: string): void {
     if (unsavedNotes.current === null) {

@@ -10,10 +10,12 @@ async function readRecentSessions({
   const summaries = await index.readSummaries(
     index.listEntries().slice(0, RECENT_SESSION_COUNT),
   );
-  return summaries.filter(summary => summary.origin !== 'guest');
+  return summaries.filter(
+    summary => summary.origin !== 'guest' && summary.origin !== 'competition',
+  );
 }
 
-/** The archer's own latest sessions, newest first; undefined while loading. */
+/** The latest sessions that the archer set up for themselves, newest first; undefined while loading. */
 export function useRecentSessions(): SessionSummary[] | undefined {
   return useSessionQuery(readRecentSessions);
 }
