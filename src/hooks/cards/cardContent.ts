@@ -19,7 +19,7 @@ import type { CardSubject, SeasonSubject, SessionSubject } from './cardSubject';
 
 const MAX_LISTED_BESTS = 6;
 
-export interface LabeledFigure {
+interface LabeledFigure {
   label: string;
   value: string;
 }
@@ -108,12 +108,12 @@ function describeSession(
 }
 
 function describeSeason(
-  { range, statistics, rounds, bestSession }: SeasonSubject,
+  { range, statistics, arrowCount, rounds, bestSession }: SeasonSubject,
   { t, userName, formatDate, formatNumber }: CardContext,
 ): CardContent {
   const headline = {
     label: t('cards.arrows'),
-    value: formatNumber(statistics.arrowCount),
+    value: formatNumber(arrowCount),
   };
   const hasSeveralBows = new Set(rounds.map(round => round.bowType)).size > 1;
   const bestScores = rounds

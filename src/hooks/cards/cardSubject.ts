@@ -1,11 +1,11 @@
 import type { DateRange } from '../../archery/periods';
-import {
-  mergeStatistics,
-  type PeriodStatistics,
-  type RoundStatistics,
+import type {
+  PeriodStatistics,
+  RoundStatistics,
 } from '../../archery/periodStatistics';
 import type { Session } from '../../archery/session';
 import type { SessionRepository } from '../../sync/sessionRepository';
+import { readStatisticsReport } from '../stats/statisticsReport';
 
 export type ShareCardParams = { sessionId: string } | { range: DateRange };
 
@@ -17,6 +17,8 @@ export interface SessionSubject {
 export interface SeasonSubject {
   range: DateRange;
   statistics: PeriodStatistics;
+  /** Scored and counted arrows, as on Stats. */
+  arrowCount: number;
   /** Most often shot first. */
   rounds: RoundStatistics[];
   /** The best card of the most often shot round. */
@@ -43,11 +45,16 @@ async function readSessionSubject(
 
 async function readSeasonSubject(
   sessions: SessionRepository,
+  counterTotalsByDate: Record<string, number>,
   range: DateRange,
 ): Promise<SeasonSubject | null> {
-  const statistics = mergeStatistics(
-    await sessions.index.statistics.readSeries(range, 'year'),
+  const { totals: statistics, volume } = await readStatisticsReport(
+    sessions.index,
+    counterTotalsByDate,
+    range,
+    range.lastDate,
   );
+  const arrowCount = volume.scoredCount + volume.counterCount;
   const rounds = Object.values(statistics.rounds).sort(
     (first, second) => second.sessionCount - first.sessionCount,
   );
@@ -55,16 +62,17 @@ async function readSeasonSubject(
     ? await sessions.readSession(rounds[0].best.id)
     : null;
   return statistics.sessionCount > 0
-    ? { range, statistics, rounds, bestSession }
+    ? { range, statistics, arrowCount, rounds, bestSession }
     : null;
 }
 
 /** Null for a missing session or a date range without scores. */
 export function readCardSubject(
   sessions: SessionRepository,
+  counterTotalsByDate: Record<string, number>,
   params: ShareCardParams,
 ): Promise<CardSubject | null> {
   return 'sessionId' in params
     ? readSessionSubject(sessions, params.sessionId)
-    : readSeasonSubject(sessions, params.range);
+    : readSeasonSubject(sessions, counterTotalsByDate, params.range);
 }

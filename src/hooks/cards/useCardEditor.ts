@@ -1,10 +1,11 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import type { Language } from '../../contract/users';
 import type { SessionRepository } from '../../sync/sessionRepository';
 import type { ColorScheme } from '../../theme';
 import { useMediaPicking, type MediaPermission } from '../useMediaPicking';
-import { useUser } from '../useAccount';
+import { useAccount, useUser } from '../useAccount';
 import { usePreference } from '../useAppStores';
 import { useFormat } from '../useFormat';
 import { useSessionQuery } from '../useSessionQuery';
@@ -62,10 +63,15 @@ export function useCardEditor(params: ShareCardParams): CardEditor {
     photoUri: null,
   });
   const formatters = useFormat(design.language);
+  const counterTotalsByDate = useStore(
+    useAccount().counter,
+    state => state.totalsByDate,
+  );
   const subject = useSessionQuery(
     useCallback(
-      (sessions: SessionRepository) => readCardSubject(sessions, params),
-      [params],
+      (sessions: SessionRepository) =>
+        readCardSubject(sessions, counterTotalsByDate, params),
+      [counterTotalsByDate, params],
     ),
   );
   const content =
