@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Point } from '../archery/session';
 import type { Formatters } from './formatters';
 
-export type Direction = 'left' | 'right' | 'up' | 'down';
+type Direction = 'left' | 'right' | 'up' | 'down';
 
 export interface OffsetLabel {
   direction: Direction;

@@ -1,6 +1,6 @@
 import type { GeoPoint } from './device';
 
-export interface AreaMarker {
+interface AreaMarker {
   id: string;
   position: GeoPoint;
   /** Drawn on the marker. */

@@ -17,7 +17,7 @@ export interface StoreTransaction {
 }
 
 /** `pending` awaits approval, such as a parent's; the transaction arrives later as an unfinished one. */
-export type PurchaseResult = StoreTransaction | 'canceled' | 'pending';
+type PurchaseResult = StoreTransaction | 'canceled' | 'pending';
 
 /** The device's app store. It grants nothing: the server sets `isPro` after it verifies a receipt. */
 export interface Billing {

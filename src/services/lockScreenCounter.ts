@@ -8,7 +8,7 @@ export interface LockScreenTap {
   arrowCount: number;
 }
 
-export interface LockScreenDisplay {
+interface LockScreenDisplay {
   accountId: string;
   /** The local date of `total`. On any other date the counter starts from 0. */
   date: string;

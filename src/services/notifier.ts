@@ -7,7 +7,7 @@ export interface NotifierSignal {
   label: string;
 }
 
-export interface NotifierPhase {
+interface NotifierPhase {
   kind: 'walkUp' | 'shoot' | 'warning';
   startMs: number;
   /** When the digits reach zero. A shoot phase counts on through its warning phase. */

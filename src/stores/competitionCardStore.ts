@@ -29,7 +29,7 @@ interface RecordTypes {
   drafts: IndexedEnd;
 }
 
-export type CardRecords = {
+type CardRecords = {
   [Name in keyof RecordTypes]: Record<string, RecordTypes[Name]>;
 };
 
@@ -62,7 +62,7 @@ export function findStoredTarget(
     .pop();
 }
 
-async function readAllRecords<Value>(
+async function readRecordsById<Value>(
   collection: Collection<Value>,
 ): Promise<Record<string, Value>> {
   const ids = collection.listIds();
@@ -88,9 +88,9 @@ export async function openCompetitionCardStore(
     drafts: database.getCollection('competitionDraft', indexedEndSchema),
   };
   const records: CardRecords = {
-    targets: await readAllRecords(collections.targets),
-    acknowledgedEnds: await readAllRecords(collections.acknowledgedEnds),
-    drafts: await readAllRecords(collections.drafts),
+    targets: await readRecordsById(collections.targets),
+    acknowledgedEnds: await readRecordsById(collections.acknowledgedEnds),
+    drafts: await readRecordsById(collections.drafts),
   };
   const loop = scheduler.addLoop(fetchOwnTargets, POLL_INTERVAL_MS);
   const store = createStore<CompetitionCardState>(() => ({

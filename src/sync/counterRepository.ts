@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { ApiClient } from '../api/apiClient';
+import { sumBy } from '../archery/arithmetic';
 import {
   COUNTER_BATCH_SIZE,
   counterDaySchema,
@@ -70,9 +71,10 @@ export class CounterRepository {
 
   restoreDay({ date, arrowCount }: CounterDay): void {
     // The server adds the unsent taps afterwards, and a backup of this device already counts them.
-    const unsentCount = this.taps
-      .filter(tap => tap.date === date)
-      .reduce((sum, tap) => sum + tap.arrowCount, 0);
+    const unsentCount = sumBy(
+      this.taps.filter(tap => tap.date === date),
+      tap => tap.arrowCount,
+    );
     const day = { date, arrowCount: arrowCount - unsentCount };
     const knownCount =
       this.restoredDaysByDate.get(date)?.arrowCount ??

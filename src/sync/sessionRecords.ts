@@ -5,7 +5,7 @@ import type { RemoteSession } from '../contract/sessions';
 import type { Collection, LocalDatabase } from './localDatabase';
 
 /** A session's outbox entry. Each local edit replaces it. */
-export interface PendingSessionWrite {
+interface PendingSessionWrite {
   writeId: string;
   /** By this device's clock; shown in the conflict view and never compared. */
   editedAt: string;

@@ -1,4 +1,4 @@
-import { findColumnIndex } from './csvReader';
+import { findColumnIndex } from './nameMatching';
 
 export const MEMBER_FIELDS = [
   'name',

@@ -3,12 +3,8 @@ import {
   type ImportedMember,
 } from '../contract/clubMembers';
 import { CLUB_ROLES, type ClubRole } from '../contract/clubs';
-import {
-  normalizeName,
-  readCsvTable,
-  type CsvRow,
-  type CsvTable,
-} from './csvReader';
+import { readCsvTable, type CsvRow, type CsvTable } from './csvReader';
+import { normalizeName } from './nameMatching';
 import {
   matchMemberColumns,
   type MemberColumns,
@@ -33,10 +29,17 @@ export interface MemberLineError {
   value: string;
 }
 
+/** Club lists put these in their role column. They grant nothing in the app. */
+// prettier-ignore
+const CLUB_TITLES = [
+  'chair', 'chairman', 'chairwoman', 'chairperson', 'vicechair', 'president', 'vicepresident',
+  'secretary', 'treasurer', 'captain', 'committee', 'junior', 'senior', 'beginner',
+];
+
 const ROLE_SYNONYMS: Record<ClubRole, string[]> = {
   admin: ['admin', 'administrator'],
   coach: ['coach', 'trainer', 'instructor'],
-  athlete: ['', 'athlete', 'archer', 'member'],
+  athlete: ['', 'athlete', 'archer', 'member', ...CLUB_TITLES],
   referee: ['referee', 'judge'],
 };
 

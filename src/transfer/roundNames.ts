@@ -1,7 +1,7 @@
 import type { Round } from '../archery/round';
 import { ROUNDS } from '../archery/rounds';
 import type { BowType } from '../archery/session';
-import { normalizeName } from './csvReader';
+import { normalizeName } from './nameMatching';
 
 const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v'];
 const BOW_WORDS = /compound|barebow/;

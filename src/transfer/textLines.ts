@@ -1,4 +1,4 @@
-export interface TextLine {
+interface TextLine {
   /** From 1. */
   lineNumber: number;
   /** Trimmed. */

@@ -117,3 +117,9 @@ test('each invalid row is reported with its line, and valid rows are kept', () =
   ]);
   expect(lines).toMatchObject([{ lineNumber: 8, member: { name: 'Cara' } }]);
 });
+
+test('a treasurer is imported as an athlete', () => {
+  const { lines } = parseFile(`${HEADER}\nAnn,,,Treasurer`);
+
+  expect(lines).toMatchObject([{ member: { name: 'Ann', role: 'athlete' } }]);
+});

@@ -13,7 +13,7 @@ export const NETWORK_FAULTS = [
   'dropResponse',
   'repeatRequest',
 ] as const;
-export type NetworkFault = (typeof NETWORK_FAULTS)[number];
+type NetworkFault = (typeof NETWORK_FAULTS)[number];
 
 /** One account's sync client on one device. Opening the same `storage` again is a restart. */
 export async function openSimulatedDevice(

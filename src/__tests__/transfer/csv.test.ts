@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { findColumnIndex, readCsvTable } from '../../transfer/csvReader';
+import { readCsvTable } from '../../transfer/csvReader';
+import { findColumnIndex } from '../../transfer/nameMatching';
 import { createCsvFile, formatCsvRows } from '../../transfer/csvWriter';
 
 function readRows(text: string) {

@@ -12,7 +12,7 @@ import { isCardComplete } from '../../archery/sessionProgress';
 import { useAccount } from '../useAccount';
 import { useConfirmation } from '../useConfirmation';
 
-export interface FinishFlow {
+interface FinishFlow {
   /** Non-empty while the archer must choose among the rounds that match. */
   candidateRounds: Round[];
   requestFinish(): Promise<void>;

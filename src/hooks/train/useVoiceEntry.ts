@@ -9,7 +9,7 @@ import { useServices } from '../../services/services';
 import { usePermission } from '../usePermission';
 import { useToast } from '../useToast';
 
-export interface VoiceEntry {
+interface VoiceEntry {
   isListening: boolean;
   isMicDenied: boolean;
   toggleListening(): Promise<void>;

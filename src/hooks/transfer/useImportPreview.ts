@@ -11,7 +11,7 @@ import { runTaskInSlices } from '../../transfer/task';
 import { useAccount, useUser } from '../useAccount';
 import { useTaskProgress } from './useTaskProgress';
 
-export interface ImportPreviewFlow {
+interface ImportPreviewFlow {
   /** Null until the first one is computed. */
   preview: ImportPreview | null;
   /** Of the computation that is running, if any. */

@@ -1,5 +1,5 @@
 import type { BowType } from '../../archery/session';
-import { normalizeName } from '../csvReader';
+import { normalizeName } from '../nameMatching';
 
 /** In order of precedence: "Recurve barebow" is a barebow, and "Compound barebow" a compound. */
 const BOW_WORDS: [BowType, string][] = [

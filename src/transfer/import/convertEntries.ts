@@ -18,7 +18,7 @@ import { resolveTotalCard } from './totalCard';
 
 const MAX_TITLE_LENGTH = 120;
 
-export interface ConvertedEntry {
+interface ConvertedEntry {
   entry: FileEntry;
   session: Session;
   total: number;

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { isExists } from 'date-fns/isExists';
 import { toCalendarDate } from '../../i18n/formatters';
-import { normalizeName } from '../csvReader';
+import { normalizeName } from '../nameMatching';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];

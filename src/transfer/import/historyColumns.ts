@@ -1,4 +1,4 @@
-import { findColumnIndex } from '../csvReader';
+import { findColumnIndex } from '../nameMatching';
 
 /** Headers in the app's languages, separated by "|". An earlier name wins where a file has several. */
 const COLUMN_NAMES = {
@@ -17,7 +17,7 @@ const COLUMN_NAMES = {
     'notes|note|comments|comment|remarks|notizen|notas|notlar|catatan|заметки|메모|メモ|备注',
 };
 
-export const REQUIRED_COLUMNS = ['date', 'round', 'score'] as const;
+const REQUIRED_COLUMNS = ['date', 'round', 'score'] as const;
 
 export type HistoryColumn = keyof typeof COLUMN_NAMES;
 export type HistoryLayout = Record<HistoryColumn, number | null>;

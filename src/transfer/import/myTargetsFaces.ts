@@ -1,6 +1,6 @@
 import type { Face } from '../../archery/face';
 import { FACES } from '../../archery/faces';
-import { normalizeName } from '../csvReader';
+import { normalizeName } from '../nameMatching';
 
 const CM_PER_INCH = 2.54;
 const SIZE_TOLERANCE_CM = 1;

@@ -1,6 +1,6 @@
 import { sumBy } from '../../archery/arithmetic';
 import type { Session } from '../../archery/session';
-import { normalizeName } from '../csvReader';
+import { normalizeName } from '../nameMatching';
 import type { RowProblem } from '../rowProblem';
 import type { Task } from '../task';
 import { findBowType } from './bowNames';

@@ -1,5 +1,6 @@
 import { isArrowCsvHeader } from '../arrowCsv';
-import { findColumnIndex, readCsvTable } from '../csvReader';
+import { readCsvTable } from '../csvReader';
+import { findColumnIndex } from '../nameMatching';
 import { FileFormatError, type FileProblem } from '../fileFormatError';
 import type { Task } from '../task';
 import {

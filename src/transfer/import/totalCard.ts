@@ -1,6 +1,6 @@
 import { getRoundStages, roundByCode } from '../../archery/rounds';
 import type { BowType } from '../../archery/session';
-import { normalizeName } from '../csvReader';
+import { normalizeName } from '../nameMatching';
 import { findRoundByName } from '../roundNames';
 import type { ImportChoices, ResolvedCard } from './importChoices';
 import type { TotalEntry } from './scoreFile';

@@ -1,5 +1,6 @@
 // Lengths are in points. The page is positioned here, not by a web engine, so that
 // it is one page on every platform and the preview shows exactly what is printed.
+import { sumBy } from '../../archery/arithmetic';
 import { A4_PAGE } from '../../services/printer';
 
 const MARGIN = 36;
@@ -67,10 +68,8 @@ export interface Page {
 
 /** Shrinks text that would overflow its cell. */
 function fitFontSize({ text, fontSize }: Cell, width: number): number {
-  const widthInEms = [...text].reduce(
-    (sum, character) =>
-      sum + (character >= FIRST_WIDE_CHARACTER ? 1 : NARROW_CHARACTER_WIDTH),
-    0,
+  const widthInEms = sumBy([...text], character =>
+    character >= FIRST_WIDE_CHARACTER ? 1 : NARROW_CHARACTER_WIDTH,
   );
   return Math.min(fontSize, (width - 2 * CELL_PADDING) / widthInEms);
 }
@@ -81,7 +80,7 @@ export function layOutPage(rows: CellRow[]): Page {
   const texts: PageText[] = [];
   let y = MARGIN;
   for (const { height, cells } of rows) {
-    const flexSum = cells.reduce((sum, cell) => sum + cell.flex, 0);
+    const flexSum = sumBy(cells, cell => cell.flex);
     let x = MARGIN;
     for (const cell of cells) {
       const width = (CONTENT_WIDTH * cell.flex) / flexSum;

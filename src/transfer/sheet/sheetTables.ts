@@ -7,7 +7,7 @@ const DOZEN = 12;
 const MAX_ENDS_PER_LINE = 6;
 
 /** A dozen arrows, or as many whole ends as fit in one. */
-export interface SheetLine {
+interface SheetLine {
   ends: SheetRow[];
   totals: Totals;
   runningTotal: number;
