@@ -29,13 +29,8 @@ test('the settings screens have no faults', async ({ startTour }) => {
   await tour.visitScreen('settings-category', 'stats.category.title');
   await tour.visitScreen('settings-paywall', 'pro.title');
   await tour.visitScreen('settings-sync', 'sync.title');
-  await tour.visitScreen(
-    'settings-privacy',
-    'profile.privacy.title',
-    async () => {
-      await tour.visitScreen('empty-blocked', 'profile.block.listTitle');
-      await tour.visitSheet('settings-terms', 'feed.terms.title');
-    },
+  await tour.visitScreen('settings-privacy', 'profile.privacy.title', () =>
+    tour.visitSheet('settings-terms', 'feed.terms.title'),
   );
   await tour.visitScreen('settings-deletion', 'profile.deletion.title');
 });

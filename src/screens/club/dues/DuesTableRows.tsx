@@ -56,7 +56,7 @@ export function DuesTableHeader({
   const { formatDate } = useFormat();
   const formatAmount = useAmountFormat(club.currency);
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.header]}>
       <View style={styles.headerControls}>
         {children}
         <AppText
@@ -70,13 +70,9 @@ export function DuesTableHeader({
       </View>
       {periods.map(balance => (
         <View key={balance.period} style={styles.cell}>
-          <CellText
-            tone="text"
-            text={formatDate(balance.period, {
-              month: 'short',
-              year: 'numeric',
-            })}
-          />
+          <AppText variant="caption" style={styles.cellText}>
+            {formatDate(balance.period, { month: 'short', year: 'numeric' })}
+          </AppText>
           <CellText tone="muted" text={formatAmount(getOwedAmount(balance))} />
         </View>
       ))}
@@ -175,8 +171,9 @@ const styles = StyleSheet.create({
     paddingLeft: 0,
     paddingRight: 8,
   },
-  headerControls: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  headerLabel: { flex: 1, paddingTop: 18, textAlign: 'right' },
+  header: { alignItems: 'flex-end' },
+  headerControls: { flex: 1, flexDirection: 'row', alignItems: 'flex-end' },
+  headerLabel: { flex: 1, textAlign: 'right' },
   member: {
     flex: 1,
     minHeight: 60,
