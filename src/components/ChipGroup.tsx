@@ -12,7 +12,7 @@ interface Props<Value> {
   value: Value | undefined;
   getOptionLabel(option: Value): string;
   onChange(value: Value): void;
-  /** `equal`: one full-width row. `grid`: two columns. `scroll`: one scrolling row. */
+  /** `equal`: one full-width row. `grid`: two columns. `column`: one. `scroll`: one scrolling row. */
   layout?: 'wrap' | 'equal' | 'grid' | 'column' | 'scroll';
   disabled?: boolean;
 }

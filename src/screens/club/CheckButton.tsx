@@ -74,7 +74,7 @@ const useStyles = createThemedStyles(colors =>
       justifyContent: 'center',
       borderRadius: RADII.chip,
       borderWidth: 1,
-      borderColor: colors.border,
+      borderColor: colors.muted,
     },
     caption: { fontSize: 11, lineHeight: 14 },
     checkedCaption: { color: colors.background },

@@ -115,11 +115,7 @@ test('the scan screens have no faults', async ({ startTour }) => {
 
 test('the analysis screens have no faults', async ({ startTour }) => {
   const tour = await startTour('athlete');
-  await tour.tapControl(
-    tour.phone.page
-      .getByRole('button', { name: 'WA 70m' })
-      .filter({ hasText: tour.translateKey('common.yesterday') }),
-  );
+  await tour.tapControl(tour.getRow('WA 70m'));
   await tour.inspectScreen('session');
   await tour.tapControl('analysis.distribution.title');
   await tour.tapControl('analysis.statistics.title');
