@@ -41,8 +41,9 @@ for (const { stateName, feedTitleKey, enterState } of SERVER_STATES) {
     await enterState(tour, server.url);
 
     await tour.openTab('Feed');
+    // The Profile tab stays mounted behind the feed, and can show the same title.
     await expect(
-      tour.phone.getText(tour.translateKey(feedTitleKey)),
+      tour.phone.getText(tour.translateKey(feedTitleKey)).first(),
     ).toBeVisible();
     await tour.inspectScreen('feed');
     await tour.openTab('Stats');
