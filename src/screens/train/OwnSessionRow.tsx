@@ -16,12 +16,15 @@ export function OwnSessionRow({
 }): ReactElement {
   const { t } = useTranslation();
   const openSession = useOpenSession();
+  const isShortRound = summary.roundCode !== null && !summary.isCompleteRound;
   return (
     <SessionRow
       summary={summary}
       note={joinDetails(
         summary.guestName,
-        summary.finishedAt === null && t('train.inProgress'),
+        summary.finishedAt === null
+          ? t('train.inProgress')
+          : isShortRound && t('train.incomplete'),
       )}
       indicators={
         <>

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { Printer, Share2, Trash2 } from '../../icons';
-import type { ReactElement } from 'react';
+import { BowArrow, Printer, Share2, Trash2 } from '../../icons';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Session } from '../../archery/session';
+import { BOW_TYPES, type BowType, type Session } from '../../archery/session';
 import { ActionMenu } from '../../components/ActionMenu';
 import { IconButton } from '../../components/IconButton';
+import { PickerSheet } from '../../components/PickerSheet';
+import { useAccount } from '../../hooks/useAccount';
 import { useDeleteSession } from '../../hooks/train/useDeleteSession';
 import { getSessionTitle } from '../../i18n/archeryLabels';
 
@@ -13,6 +15,18 @@ export function SessionMenu({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestDeletion = useDeleteSession(session.id);
+  const { sessions } = useAccount();
+  const [isChoosingBow, setIsChoosingBow] = useState(false);
+
+  function changeBow(bowType: BowType): void {
+    // A set-up belongs to one bow type.
+    sessions.editSession(session.id, current =>
+      current.bowType === bowType
+        ? current
+        : { ...current, bowType, bowSetupId: null },
+    );
+  }
+
   return (
     <>
       <IconButton
@@ -31,6 +45,11 @@ export function SessionMenu({ session }: { session: Session }): ReactElement {
             onPress: () =>
               navigation.navigate('ScoreSheet', { sessionId: session.id }),
           },
+          session.origin !== 'competition' && {
+            icon: BowArrow,
+            label: t('train.session.changeBow'),
+            onPress: () => setIsChoosingBow(true),
+          },
           {
             icon: Trash2,
             label: t('train.session.delete'),
@@ -39,6 +58,18 @@ export function SessionMenu({ session }: { session: Session }): ReactElement {
           },
         ]}
       />
+      {isChoosingBow && (
+        <PickerSheet
+          title={t('common.bow')}
+          options={BOW_TYPES.map(value => ({
+            value,
+            label: t(`common.bows.${value}`),
+          }))}
+          value={session.bowType}
+          onSelect={changeBow}
+          onClose={() => setIsChoosingBow(false)}
+        />
+      )}
     </>
   );
 }
