@@ -1,7 +1,9 @@
+import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { io, type Socket } from 'socket.io-client';
 import { createApiClient, signInAccount } from '../../dev/server/apiClient';
 import { createTemporaryDatabase } from '../../dev/server/database';
@@ -74,6 +76,14 @@ export async function startTestServer(options: Partial<DevServerOptions> = {}) {
         .set({ proExpiresAt })
         .where('id', '=', userId)
         .execute();
+    },
+    /** The queue deletes a finished job's row in the background, so this also waits for that. */
+    async runQueuedJobs() {
+      await server.runQueuedJobs();
+      const lockedJobs = sql`select from graphile_worker.jobs where locked_at is not null`;
+      while ((await lockedJobs.execute(db)).rows.length > 0) {
+        await sleep(10);
+      }
     },
     runCronJob: (name: string) =>
       listJobs(context)
