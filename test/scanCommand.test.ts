@@ -93,6 +93,12 @@ test('a photo without a target says so', async () => {
   });
 });
 
+test('a triple face is not read as a full face', () => {
+  const { reports } = scanFiles('wa40', 'test/scanPhotos/triple.jpg');
+
+  expect(reports).toMatchObject([{ arrows: [], note: 'No wa40 face found' }]);
+});
+
 test('a corrupt file is reported, and the next photo is still read', () => {
   const filePath = path.join(directory, 'corrupt.jpg');
   writeFileSync(filePath, 'not a photo');

@@ -1,3 +1,5 @@
+import { sumBy } from '../archery/arithmetic';
+import { findMedian } from '../archery/sampleStatistics';
 import type { ScaledPhoto } from './bitmap';
 import type { FacePattern } from './facePattern';
 import {
@@ -6,7 +8,6 @@ import {
   createScaling,
   invertHomography,
 } from './homography';
-import { getMedian } from './median';
 import { alignRings } from './ringAlignment';
 import {
   measureBandEdge,
@@ -20,13 +21,17 @@ import { createFlatFit, type RingSag, type SpotFit } from './spotFit';
 
 /** The search width for a new edge, as a share of the width of the band inside it. */
 const COARSE_SEARCH = 0.36;
+/** As a share of a line's radius: small rings sag little, and holes crowd them. */
+const MAX_LINE_SEARCH = 0.08;
 /** The following are in radii of the center disk. */
 const INITIAL_SEARCH = 0.55;
 const MEDIUM_SEARCH = 0.25;
-const FINE_SEARCH = 0.12;
-const INLIER_TOLERANCE = 0.06;
+const FINE_SEARCH = 0.15;
+const INLIER_TOLERANCE = 0.1;
+const SAG_TOLERANCE = 0.025;
 
-const MIN_INLIER_SHARE = 0.55;
+const MIN_INLIER_SHARE = 0.6;
+const MIN_EDGE_INLIER_SHARE = 0.45;
 const MIN_INLIER_COUNT = 20;
 const SAG_WINDOW = [-2, -1, 0, 1, 2];
 const MIN_SAG_SAMPLES = 3;
@@ -62,7 +67,12 @@ function measureLines(
 ): RingMeasurement[] {
   return bands.flatMap(band =>
     band.lineRadii.map(radius =>
-      measureLine(view, band, radius, FINE_SEARCH * diskRadius),
+      measureLine(
+        view,
+        band,
+        radius,
+        Math.min(FINE_SEARCH * diskRadius, MAX_LINE_SEARCH * radius),
+      ),
     ),
   );
 }
@@ -92,15 +102,24 @@ function growFit(initialView: FaceView, pattern: FacePattern): FaceView {
 }
 
 function isFitSupported(edges: RingMeasurement[], tolerance: number): boolean {
-  const inlierCount = edges.flatMap(({ radius, measuredRadii }) =>
+  const countInliers = ({ radius, measuredRadii }: RingMeasurement): number =>
     measuredRadii.filter(
       measured => measured !== null && Math.abs(measured - radius) <= tolerance,
-    ),
-  ).length;
-  const visibleCount = edges.reduce((sum, edge) => sum + edge.visibleCount, 0);
-  return (
-    inlierCount >= Math.max(MIN_INLIER_COUNT, MIN_INLIER_SHARE * visibleCount)
+    ).length;
+  // A group can hide the first edge, but a face that lacks any other is a different face.
+  const hasEveryEdge = edges
+    .slice(1)
+    .every(
+      edge =>
+        edge.visibleCount < RAY_COUNT / 2 ||
+        countInliers(edge) >= MIN_EDGE_INLIER_SHARE * edge.visibleCount,
+    );
+  const visibleCount = sumBy(edges, edge => edge.visibleCount);
+  const minInlierCount = Math.max(
+    MIN_INLIER_COUNT,
+    MIN_INLIER_SHARE * visibleCount,
   );
+  return hasEveryEdge && sumBy(edges, countInliers) >= minInlierCount;
 }
 
 /** A running median ignores shafts and holes. Where a ring is hidden, the ring inside it stands in. */
@@ -119,7 +138,7 @@ function estimateSag(
         step =>
           measuredRadii[(rayIndex + step + RAY_COUNT) % RAY_COUNT] ?? null,
       ).filter(sample => sample !== null);
-      const median = getMedian(samples);
+      const median = findMedian(samples);
       const agreeing = samples.filter(
         sample => Math.abs(sample - median) <= tolerance,
       );
@@ -148,14 +167,17 @@ export function fitSpot(
     pattern,
   );
   const edges = measureEdges(view, pattern, FINE_SEARCH);
-  const tolerance = INLIER_TOLERANCE * pattern.diskRadius;
-  if (!isFitSupported(edges, tolerance)) return null;
+  const { diskRadius } = pattern;
+  if (!isFitSupported(edges, INLIER_TOLERANCE * diskRadius)) return null;
   const toPhoto = composeHomographies(
     invertHomography(photoToBitmap),
     view.toBitmap,
   );
   return {
     ...createFlatFit(estimate.spotIndex, toPhoto),
-    sag: estimateSag([...edges, ...measureLines(view, pattern)], tolerance / 3),
+    sag: estimateSag(
+      [...edges, ...measureLines(view, pattern)],
+      SAG_TOLERANCE * diskRadius,
+    ),
   };
 }

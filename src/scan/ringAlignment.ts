@@ -1,4 +1,5 @@
 import { Matrix, solve } from 'ml-matrix';
+import { computeMean } from '../archery/sampleStatistics';
 import type { Point } from '../archery/session';
 import {
   composeHomographies,
@@ -6,7 +7,6 @@ import {
   transformPoint,
   type Homography,
 } from './homography';
-import { getMedian } from './median';
 import { RAYS, type RingMeasurement } from './ringEdges';
 
 /** A point that belongs on the circle of `radius`. */
@@ -16,8 +16,8 @@ interface RingPoint {
 }
 
 const ITERATION_COUNT = 3;
-/** Residuals beyond this multiple of the median residual are outliers. */
-const OUTLIER_FACTOR = 4;
+/** Outliers lie beyond this multiple of the mean residual. A median would reject a whole new ring. */
+const OUTLIER_FACTOR = 3;
 const MIN_OUTLIER_RESIDUAL = 0.008;
 /** Damping holds still what the rings leave undetermined. These are for position, then shape. */
 const AFFINE_DAMPING = [0.01, 0.01, 0.001, 0.001, 0.001];
@@ -52,13 +52,10 @@ function solveStep(
     const length = Math.hypot(x, y);
     return { x, y, length, residual: radius - length };
   });
-  const medianResidual = getMedian(
+  const meanResidual = computeMean(
     observations.map(({ residual }) => Math.abs(residual)),
   );
-  const cutoff = Math.max(
-    MIN_OUTLIER_RESIDUAL,
-    OUTLIER_FACTOR * medianResidual,
-  );
+  const cutoff = Math.max(MIN_OUTLIER_RESIDUAL, OUTLIER_FACTOR * meanResidual);
 
   const rows: number[][] = [];
   const residuals: number[] = [];

@@ -1,9 +1,9 @@
 // Measures where the printed rings cross rays from the center of a spot.
+import { findMedian } from '../archery/sampleStatistics';
 import type { Point } from '../archery/session';
 import type { Bitmap } from '../services/scan';
 import type { Band } from './facePattern';
 import { getScale, transformPoint, type Homography } from './homography';
-import { getMedian } from './median';
 
 /** A bitmap, and the transform from face units to its pixels. */
 export interface FaceView {
@@ -62,7 +62,7 @@ function measureColor(view: FaceView, radius: number): Color {
     offset => offset >= 0,
   );
   const measureChannel = (channel: number): number =>
-    getMedian(offsets.map(offset => view.bitmap.data[offset + channel] ?? 0));
+    findMedian(offsets.map(offset => view.bitmap.data[offset + channel] ?? 0));
   return {
     red: measureChannel(0),
     green: measureChannel(1),
