@@ -20,17 +20,32 @@ export function createTestServices(overrides: Partial<Services> = {}) {
       clearToken: () => keychain.clear(),
     },
     signIn: {
-      Buttons: ({ onCredential }) => <Button title="Sign in" onPress={() => onCredential({ provider: 'google', identityToken: 'archer' })} />,
+      Buttons: ({ onCredential }) => (
+        <Button
+          title="Sign in"
+          onPress={() =>
+            onCredential({ provider: 'google', identityToken: 'archer' })
+          }
+        />
+      ),
       signOut: async () => {},
     },
-    device: { getName: async () => 'Test phone', getLanguageTags: () => ['en-GB'], setKeepAwake: () => {} },
+    device: {
+      getName: async () => 'Test phone',
+      getLanguageTags: () => ['en-GB'],
+      setKeepAwake: () => {},
+    },
     connectivity: {
       subscribe(listener) {
         listener(false);
         return () => {};
       },
     },
-    permissions: { isGranted: async () => true, requestPermission: async () => true, openSettings: async () => {} },
+    permissions: {
+      isGranted: async () => true,
+      requestPermission: async () => true,
+      openSettings: async () => {},
+    },
     lockScreenCounter: {
       surface: 'widget',
       showCounter: async () => {},
