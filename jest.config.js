@@ -18,6 +18,8 @@ function ignoreAllExcept(packages) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Each server test file loads the whole server, which its worker never frees.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'react-native',
