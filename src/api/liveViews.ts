@@ -9,18 +9,6 @@ interface BoardCache {
   reloadBoard(): Promise<unknown>;
 }
 
-function mergeChanges(
-  board: Board,
-  changes: Pick<Broadcast, 'revision' | 'entries'>,
-): Board {
-  const entries = [...board.entries];
-  for (const entry of changes.entries) {
-    const index = entries.findIndex(({ id }) => id === entry.id);
-    entries[index === -1 ? entries.length : index] = entry;
-  }
-  return { ...board, revision: changes.revision, entries };
-}
-
 /** Takes changed entries from the broadcasts themselves, so a score costs a viewer no request. */
 export function createBoardView({
   getBoard,
@@ -28,6 +16,28 @@ export function createBoardView({
   fetchChanges,
   reloadBoard,
 }: BoardCache): LiveView {
+  let indexesById = new Map<string, number>();
+
+  /** A new entry's index is the end of the list. The map is rebuilt only after the list's order changes. */
+  function getEntryIndex(entries: Board['entries'], id: string): number {
+    const cachedIndex = indexesById.get(id);
+    if (cachedIndex === undefined || entries[cachedIndex]?.id !== id) {
+      indexesById = new Map(entries.map((entry, index) => [entry.id, index]));
+    }
+    return indexesById.get(id) ?? entries.length;
+  }
+
+  function mergeChanges(
+    board: Board,
+    changes: Pick<Broadcast, 'revision' | 'entries'>,
+  ): Board {
+    const entries = [...board.entries];
+    for (const entry of changes.entries) {
+      entries[getEntryIndex(entries, entry.id)] = entry;
+    }
+    return { ...board, revision: changes.revision, entries };
+  }
+
   return {
     getRevision: () => getBoard()?.revision ?? -1,
     applyBroadcast(name, broadcast) {
