@@ -1,9 +1,6 @@
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { INPUT_LIMITS } from '../limits';
 import { createNotFoundError, type ApiError } from './apiError';
@@ -22,7 +19,11 @@ export interface AppOptions {
 }
 
 function configureValidation(app: FastifyInstance): void {
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiledSchema = z.compile(schema);
+    // Parsing drops the properties that are outside the contract.
+    return response => JSON.stringify(compiledSchema.parse(response));
+  });
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart = 'body' }) => {
     const field = httpPart === 'querystring' ? 'query' : httpPart;
     const compiledSchema = z.compile(schema);
