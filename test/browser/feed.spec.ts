@@ -34,7 +34,7 @@ test('a first photo post asks for the terms, then appears in the feed', async ({
   await expectLoadedImage(phone.getByRole('img', 'Photo by Maya'), 1200);
 });
 
-test('acceptance check 8: a 75 s video is rejected with the length message', async ({
+test('acceptance 8: a 75 s video is rejected with the length message', async ({
   createArcher,
   openFeed,
 }) => {

@@ -16,7 +16,7 @@ import {
 /** The browser's position, rounded. 0.1° of latitude is 11 km. */
 const HOME = { lat: 52.21, lon: 0.12 };
 
-test('acceptance check 11: the referee filter in Discover lists only referees', async ({
+test('acceptance 11: the referee filter in Discover lists only referees', async ({
   createArcher,
   openFeed,
 }) => {

@@ -9,7 +9,7 @@ import {
 
 const HOUR_MS = 3_600_000;
 
-test('acceptance check 7: a 24 h story is gone from the rail after 25 h', async ({
+test('acceptance 7: a 24 h story is gone from the rail after 25 h', async ({
   createArcher,
   openFeed,
   serverClock,
